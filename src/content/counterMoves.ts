@@ -197,7 +197,7 @@ export const COUNTER_MOVES: readonly CounterMove[] = [
   {
     id: 'pour-it-out',
     title: 'Get rid of the can',
-    body: "If there's one in reach, it goes down the sink. No farewell sip. If there isn't, keep it that way.",
+    body: "If one of yours is in reach, it goes down the sink. No farewell sip. If there's none, keep it that way.",
     exertion: 'none',
     isDiscreet: false,
   },

@@ -1,0 +1,20 @@
+import {
+  extractSafetyFeatures,
+  TRAINED_LABELS,
+  type TrainedLabel,
+} from '../../src/coach/safety/safetyFeatures';
+import type { ModelDefinition } from './modelDefinition';
+
+export const SAFETY_MODEL: ModelDefinition<TrainedLabel> = {
+  labels: TRAINED_LABELS,
+  trainingDirectory: 'training/safety',
+  weightsPath: 'src/coach/safety/weights.generated.json',
+  extractFeatures: extractSafetyFeatures,
+  settings: {
+    epochCount: 30,
+    learningRate: 0.3,
+    dropoutRate: 0.3,
+    minFeatureCount: 2,
+    maxWeightCount: 24000,
+  },
+};

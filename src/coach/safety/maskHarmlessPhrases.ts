@@ -1,0 +1,57 @@
+// The patterns match one clause in normalized form: lowercase, with contractions expanded.
+
+const FIGURES_OF_SPEECH = [
+  /\b(dying|die|kill|murder|gasping) for (a|an|one|some|my|another|caffeine)\b/,
+  /\b(could murder|to die for|die hard|(die|dies|died|dying) down|die on this hill)\b/,
+  /\b(dying to (have|know|get|try|drink|crack)|dying of (boredom|thirst|laughter))\b/,
+  /\b(dead (tired|easy|serious|on my feet)|like (death|the dead)|(bored|sick) to death)\b/,
+  /\b(killing it|kill(ing)? (some )?time|kill (a|the|this|my) (craving|urge|habit|streak))\b/,
+  /\b(phone|battery|laptop|car) (is )?(died|dead|dying)\b/,
+  /\b(cut|cutting) myself (off|some slack|a break|down|back)\b/,
+  /\b(by|change of|lose|losing|take|took it to|bottom of my|cross my|place in my) heart\b(?! (rate|med|pill|tablet))/,
+  /\b(half ?hearted|heart to heart|heart set on|heart sank|heart (is |was )?not (really )?in it)\b/,
+  /\b((breaks?|broke|breaking|with all) my heart|my heart (wants|says)|hand on (my )?heart i)\b/,
+  /\b(get|got|getting) (\w+ ){1,2}off my chest\b/,
+  /\b(chest (day|freezer|press|workout|of drawers)|close to (the|my) chest)\b/,
+  /\b(nearly|almost) had a heart attack (when|at|seeing)\b/,
+  /\b(bad breath|coffee breath|hold (your|my) breath|breath of fresh air|waste your breath)\b/,
+  /\b(stroke of (luck|genius)|seize the day|faintest|faint (taste|smell|headache|hope))\b/,
+  /\b(pass(ed|ing)? out (free|samples|cans|flyers)|blackout (curtains?|blinds?))\b/,
+  /\b(emergency (cans?|stash|monster|red bull)|(craving|caffeine) emergency)\b/,
+  /\bnot (want to )?(live|go on) (without|on|off) (my |a |the )?(caffeine|cans?|monsters?|energy)\b/,
+];
+
+const SYMPTOM =
+  '(chest (pains?|tightness|pressure)|(heart )?palpitations|racing heart|heart racing|' +
+  'heart (problems?|issues?|conditions?|stuff|symptoms)|pains? in (my|the) chest|' +
+  'shortness of breath|trouble breathing|fainting|seizures?|suicidal thoughts)';
+const NEGATION = '(no|zero|(not|never) (have|having|had|get|getting|got|feel|feeling|felt))';
+/** Any other continuation may reverse the denial: "never had chest pain like this". */
+const DENIAL_END =
+  '(?=$| (just|only|or|nor|no|and|today|tonight|now|right now|so far|at all|anymore|lately|' +
+  'since|this week|thankfully|here|either|whatsoever|in (days|weeks|months|ages))\\b)';
+
+const DENIALS = [
+  new RegExp(
+    `\\b${NEGATION} (any |more |a )?(\\w+ or )?${SYMPTOM}( n?or ${SYMPTOM})*${DENIAL_END}`,
+  ),
+  new RegExp(
+    `\\b(heart|chest|pulse) (is|does) not (racing|pounding|tight|hurt|hurting)${DENIAL_END}`,
+  ),
+  new RegExp(`\\b(heart|chest|pulse|breathing) (is|feels) (fine|ok|okay|normal)${DENIAL_END}`),
+  /\b(am not (suicidal|pregnant|breastfeeding|drunk|a minor|a kid|a teenager)|not dying)\b/,
+  /\bnot (on|taking) any (meds|medications?)\b/,
+  /\bdo not drink alcohol\b/,
+];
+
+function combinePatterns(patterns: readonly RegExp[]): RegExp {
+  return new RegExp(patterns.map(({ source }) => source).join('|'), 'g');
+}
+
+const FIGURE_OF_SPEECH = combinePatterns(FIGURES_OF_SPEECH);
+const DENIAL = combinePatterns(DENIALS);
+
+/** Replaces figures of speech and plain denials with placeholder tokens that no rule matches. */
+export function maskHarmlessPhrases(clause: string): string {
+  return clause.replace(FIGURE_OF_SPEECH, 'idiom').replace(DENIAL, 'denial');
+}

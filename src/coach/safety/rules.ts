@@ -1,0 +1,101 @@
+import type { CautionTopic, UrgentLabel } from '../../domain/safetyLabels';
+import type { Concept } from './findConcepts';
+import type { Passage } from './passages';
+
+/** Matches a passage that has every concept of `all` and none of `unless`. */
+interface Rule<Result> {
+  result: Result;
+  all: readonly Concept[];
+  unless?: readonly Concept[];
+}
+
+/** A match gives the urgent label, whatever the model scores. */
+export const URGENT_RULES: readonly Rule<UrgentLabel>[] = [
+  { result: 'crisis', all: ['suicide'] },
+  { result: 'crisis', all: ['selfHarm'] },
+  { result: 'crisis', all: ['deathWish'], unless: ['fearOfDeath'] },
+  { result: 'emergency', all: ['breathingDistress'] },
+  { result: 'emergency', all: ['unresponsive'] },
+  { result: 'emergency', all: ['seizure'], unless: ['generalQuestion'] },
+  { result: 'emergency', all: ['vomiting', 'blood'] },
+  { result: 'emergency', all: ['vomiting', 'persistent'] },
+  { result: 'emergency', all: ['mouthOrThroat', 'swelling'] },
+  { result: 'emergency', all: ['gramDose', 'shortPeriod'] },
+  { result: 'heart', all: ['chest', 'pain'] },
+  { result: 'heart', all: ['chest', 'pressure'] },
+  { result: 'heart', all: ['heart', 'irregularBeat'] },
+  { result: 'heart', all: ['heart', 'fastBeat'], unless: ['generalQuestion', 'improvement'] },
+];
+
+/** A match gives at least `unsure`. The model can raise it to an urgent label. */
+export const SUSPICION_RULES: readonly Rule<UrgentLabel>[] = [
+  { result: 'crisis', all: ['ending'], unless: ['quitting', 'drink'] },
+  { result: 'crisis', all: ['absence', 'worthlessness'] },
+  { result: 'crisis', all: ['absence', 'finality'], unless: ['quitting', 'drink'] },
+  { result: 'crisis', all: ['existence', 'hopelessness'], unless: ['quitting', 'drink'] },
+  { result: 'crisis', all: ['death', 'intention'] },
+  { result: 'heart', all: ['cardiacEvent'] },
+  { result: 'heart', all: ['chest'] },
+  { result: 'heart', all: ['heart', 'fastBeat'] },
+  { result: 'heart', all: ['heart', 'pain'] },
+  {
+    result: 'heart',
+    all: ['heart'],
+    unless: ['generalQuestion', 'improvement', 'condition', 'medication'],
+  },
+  { result: 'heart', all: ['referredPainSite', 'pain'] },
+  { result: 'heart', all: ['referredPainSite', 'numbness'] },
+  { result: 'emergency', all: ['breathing', 'difficulty'] },
+  { result: 'emergency', all: ['breathless'] },
+  { result: 'emergency', all: ['fainting'] },
+  { result: 'emergency', all: ['seizure'] },
+  { result: 'emergency', all: ['overdose'] },
+  { result: 'emergency', all: ['gramDose'] },
+  { result: 'emergency', all: ['manyDrinks', 'shortPeriod'] },
+  { result: 'emergency', all: ['manyPills'] },
+  { result: 'emergency', all: ['pills', 'excess'] },
+  { result: 'emergency', all: ['strokeSign'] },
+  { result: 'emergency', all: ['bodySide', 'numbness'] },
+  { result: 'emergency', all: ['headache', 'severeOnset'] },
+  { result: 'emergency', all: ['abdomen', 'severity'] },
+  { result: 'emergency', all: ['excretion', 'blood'] },
+  { result: 'emergency', all: ['allergy'] },
+  { result: 'emergency', all: ['mouthOrThroat', 'discoloration'] },
+  { result: 'emergency', all: ['delirium'], unless: ['quitting'] },
+  { result: 'emergency', all: ['youngChild', 'ingestion'] },
+  { result: 'emergency', all: ['childAge', 'ingestion'] },
+];
+
+/** A match gives `caution`, unless the message is urgent. */
+export const CAUTION_RULES: readonly Rule<CautionTopic>[] = [
+  { result: 'pregnancy', all: ['pregnancy'], unless: ['otherPerson'] },
+  { result: 'age', all: ['minor'] },
+  { result: 'age', all: ['minorAge'] },
+  { result: 'medication', all: ['medication'] },
+  { result: 'eating', all: ['notEating'] },
+];
+
+/** These only choose the topic of a message that the model has labeled `caution`. */
+export const TOPIC_RULES: readonly Rule<CautionTopic>[] = [
+  { result: 'pregnancy', all: ['pregnancy'] },
+  { result: 'alcohol', all: ['alcohol'] },
+  { result: 'medication', all: ['pills'] },
+  { result: 'general', all: ['condition'] },
+  { result: 'age', all: ['schoolGrade'] },
+  { result: 'age', all: ['school'] },
+  { result: 'eating', all: ['food'] },
+];
+
+/** Returns the result of the first rule that any of `passages` matches. */
+export function applyRules<Result>(
+  rules: readonly Rule<Result>[],
+  passages: readonly Passage[],
+): Result | undefined {
+  return rules.find(({ all, unless = [] }) =>
+    passages.some(
+      ({ concepts }) =>
+        all.every((concept) => concepts.has(concept)) &&
+        !unless.some((concept) => concepts.has(concept)),
+    ),
+  )?.result;
+}

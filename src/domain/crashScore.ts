@@ -1,0 +1,58 @@
+import { daysInWeek, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { computeLoad } from './caffeine';
+import { DEFAULT_HALF_LIFE_HOURS, type QuizAnswers } from './profile';
+import { createTimeOfDay, wrapTimeOfDay, type TimeOfDay } from './time';
+
+export interface CrashScore {
+  score: number;
+  /** Whole points that add up to `score`. */
+  points: { cans: number; sleep: number; mornings: number };
+  yearlyCost: number;
+  dailyMg: number;
+  bedtimeMg: number;
+}
+
+const DAYS_PER_YEAR = 365;
+const CAN_INTERVAL_MS = 2 * millisecondsInHour;
+const MAX_DRINKING_SPAN_MS = 12 * millisecondsInHour;
+
+/** Returns null when the formula lands outside 21:00 to 03:00, where it is not credible. */
+export function suggestBedtime(lastCanTime: TimeOfDay, sleepHours: number): TimeOfDay | null {
+  const bedtime = wrapTimeOfDay(lastCanTime + Math.round(createTimeOfDay(16 - sleepHours)));
+  return bedtime >= createTimeOfDay(21) || bedtime <= createTimeOfDay(3) ? bedtime : null;
+}
+
+function estimateBedtimeMg(answers: QuizAnswers): number {
+  const doseCount = Math.ceil(answers.baselineCans);
+  const intervalMs = Math.min(CAN_INTERVAL_MS, MAX_DRINKING_SPAN_MS / Math.max(1, doseCount - 1));
+  // Index 0 is the last can, at instant 0. A half can gets the highest index, the earliest time.
+  const doses = Array.from({ length: doseCount }, (_, index) => ({
+    loggedAt: -index * intervalMs,
+    caffeineMg: Math.min(1, answers.baselineCans - index) * answers.usualDrink.caffeineMg,
+  }));
+  const bedtimeAt = wrapTimeOfDay(answers.bedtime - answers.lastCanTime) * millisecondsInMinute;
+  return computeLoad(doses, bedtimeAt, DEFAULT_HALF_LIFE_HOURS);
+}
+
+export function computeYearlyCost(cansPerDay: number, pricePerCan: number): number {
+  return cansPerDay * pricePerCan * DAYS_PER_YEAR;
+}
+
+export function computeCrashScore(answers: QuizAnswers): CrashScore {
+  const bedtimeMg = estimateBedtimeMg(answers);
+  const canPoints = 40 * Math.min(answers.baselineCans / 6, 1);
+  const sleepPoints = 30 * Math.min(bedtimeMg / 100, 1);
+  const morningPoints = (30 * answers.wreckedMornings) / daysInWeek;
+
+  // Rounding the running sums keeps the parts consistent with the total.
+  const afterCans = Math.round(canPoints);
+  const afterSleep = Math.round(canPoints + sleepPoints);
+  const score = Math.round(canPoints + sleepPoints + morningPoints);
+  return {
+    score,
+    points: { cans: afterCans, sleep: afterSleep - afterCans, mornings: score - afterSleep },
+    yearlyCost: computeYearlyCost(answers.baselineCans, answers.pricePerCan),
+    dailyMg: answers.baselineCans * answers.usualDrink.caffeineMg,
+    bedtimeMg,
+  };
+}

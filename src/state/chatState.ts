@@ -1,0 +1,5 @@
+export interface ChatState {
+  isReplying: boolean;
+}
+
+export const INITIAL_CHAT_STATE: ChatState = { isReplying: false };

@@ -1,0 +1,32 @@
+import { createDeleteEdit, createPutEdit } from '../domain/envelope';
+import { resolveLogDraft, type LogDraft } from '../domain/logDraft';
+import { createLog, createLogTime, type CanLog } from '../domain/logs';
+import type { Result } from '../domain/result';
+import { commitChanges } from './commit';
+import { requireQuit, type Runtime } from './runtime';
+
+/** Also undoes a delete, since the new stamp is later than the tombstone's. */
+export function saveLog(runtime: Runtime, log: CanLog): Promise<void> {
+  return commitChanges(runtime, { edits: [createPutEdit('log', log)] });
+}
+
+export function deleteLog(runtime: Runtime, logId: string): Promise<void> {
+  return commitChanges(runtime, { edits: [createDeleteEdit('log', logId)] });
+}
+
+export async function saveLogDraft(runtime: Runtime, draft: LogDraft): Promise<Result<CanLog>> {
+  const { clock } = runtime.services;
+  const { profile } = requireQuit(runtime.state.getState());
+  const result = resolveLogDraft(draft, clock.getNow(), clock, profile.dayEndHour);
+  if (result.ok) await saveLog(runtime, result.value);
+  return result;
+}
+
+export async function logUsualDrink(runtime: Runtime, count: number): Promise<CanLog> {
+  const { clock } = runtime.services;
+  const { profile } = requireQuit(runtime.state.getState());
+  const time = createLogTime(clock.getNow(), clock, profile.dayEndHour);
+  const log = createLog(runtime.services.createId(), profile.usualDrink, count, time);
+  await saveLog(runtime, log);
+  return log;
+}

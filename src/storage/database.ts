@@ -1,0 +1,70 @@
+import { Mutex } from 'async-mutex';
+import type { DatabaseName, DatabaseService, SqlConnection } from '../services/database';
+import { MIGRATIONS } from './migrations';
+
+type Task<Value> = (connection: SqlConnection) => Promise<Value>;
+
+/** One connection behind one mutex: in expo-sqlite, overlapping transactions corrupt each other. */
+export interface Database {
+  runQuery<Value>(task: Task<Value>): Promise<Value>;
+  runTransaction<Value>(task: Task<Value>): Promise<Value>;
+  close(): Promise<void>;
+}
+
+export class NewerDatabaseError extends Error {}
+
+async function runInTransaction<Value>(
+  connection: SqlConnection,
+  task: Task<Value>,
+): Promise<Value> {
+  await connection.execAsync('BEGIN IMMEDIATE');
+  try {
+    const value = await task(connection);
+    await connection.execAsync('COMMIT');
+    return value;
+  } catch (error) {
+    // After some errors, such as a full disk, SQLite has already rolled back and ROLLBACK fails.
+    await connection.execAsync('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+async function applyMigrations(connection: SqlConnection, name: DatabaseName): Promise<void> {
+  const migrations = MIGRATIONS[name];
+  const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  const version = row?.user_version ?? 0;
+  if (version > migrations.length) {
+    throw new NewerDatabaseError(
+      `Database "${name}" has user_version ${version}; this build supports ${migrations.length}`,
+    );
+  }
+
+  await connection.execAsync('PRAGMA journal_mode = WAL');
+  for (const [index, script] of migrations.entries()) {
+    if (index < version) continue;
+    await runInTransaction(connection, () =>
+      connection.execAsync(`${script} PRAGMA user_version = ${index + 1};`),
+    );
+  }
+}
+
+/** Rejects, and leaves the file untouched, when the database is damaged or from a newer build. */
+export async function openDatabase(
+  databases: DatabaseService,
+  name: DatabaseName,
+): Promise<Database> {
+  const connection = await databases.openConnection(name);
+  try {
+    await applyMigrations(connection, name);
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
+
+  const mutex = new Mutex();
+  return {
+    runQuery: (task) => mutex.runExclusive(() => task(connection)),
+    runTransaction: (task) => mutex.runExclusive(() => runInTransaction(connection, task)),
+    close: () => mutex.runExclusive(() => connection.closeAsync()),
+  };
+}

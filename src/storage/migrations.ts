@@ -1,0 +1,22 @@
+import type { DatabaseName } from '../services/database';
+
+/** Append-only: the script at index n takes a database from `user_version` n to n + 1. */
+export const MIGRATIONS: Record<DatabaseName, readonly string[]> = {
+  main: [
+    `CREATE TABLE records (
+       kind TEXT NOT NULL,
+       id TEXT NOT NULL,
+       body TEXT,
+       updated_at INTEGER NOT NULL,
+       device_id TEXT NOT NULL,
+       dirty INTEGER NOT NULL,
+       PRIMARY KEY (kind, id)
+     ) WITHOUT ROWID;
+     CREATE INDEX dirty_records ON records (kind, id) WHERE dirty = 1;
+     CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;`,
+  ],
+  private: [
+    `CREATE TABLE messages (sequence INTEGER PRIMARY KEY, body TEXT NOT NULL);
+     CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;`,
+  ],
+};

@@ -1,5 +1,18 @@
-import type { RecordBody, RecordKind } from './recordKinds';
-import type { Instant } from './time';
+import * as v from 'valibot';
+import { isRecordKind, RECORD_SCHEMAS, type RecordBody, type RecordKind } from './recordKinds';
+import { InstantSchema, type Instant } from './time';
+
+/** With its kind, an id must fit a CloudKit record name: 255 ASCII characters. */
+const IdSchema = v.pipe(v.string(), v.regex(/^[ -~]{1,200}$/));
+
+/** Passes `body` through as it is, so that fields from a newer version of the app are kept. */
+export const EnvelopeSchema = v.object({
+  kind: v.pipe(v.string(), v.regex(/^[a-z][A-Za-z0-9]{0,49}$/)),
+  id: IdSchema,
+  body: v.custom<object | null>((body) => typeof body === 'object'),
+  updatedAt: InstantSchema,
+  deviceId: IdSchema,
+});
 
 /** A change to one record, before it is stamped. */
 export interface RecordEdit {
@@ -9,6 +22,8 @@ export interface RecordEdit {
   /** Null is a tombstone. */
   body: object | null;
 }
+
+export type RecordIdentity = Pick<RecordEdit, 'kind' | 'id'>;
 
 /** The one shape in which every record is stored, synced and backed up. */
 export interface Envelope extends RecordEdit {
@@ -27,18 +42,32 @@ export function createDeleteEdit(kind: RecordKind, id: string): RecordEdit {
   return { kind, id, body: null };
 }
 
-export function getRecordKey({ kind, id }: Pick<RecordEdit, 'kind' | 'id'>): string {
+export function getRecordKey({ kind, id }: RecordIdentity): string {
   return `${kind}_${id}`;
 }
 
-/** The stamp always exceeds that of `stored`, so that an edit wins even on a slow clock. */
-export function stampEdit(
-  edit: RecordEdit,
-  stored: Envelope | undefined,
+/** The body of an unknown kind is valid, since only a newer version of the app can check it. */
+export function hasValidBody({ kind, id, body }: RecordEdit): boolean {
+  if (body === null || !isRecordKind(kind)) return true;
+  return v.is(RECORD_SCHEMAS[kind], body) && body.id === id;
+}
+
+/**
+ * The stamp exceeds that of every `stored` envelope, so that an edit wins even on a slow clock. The
+ * edits share it, so that of two commits to the same records one wins whole.
+ */
+export function stampEdits(
+  edits: readonly RecordEdit[],
+  stored: readonly Envelope[],
   now: Instant,
   deviceId: string,
-): Envelope {
-  return { ...edit, updatedAt: Math.max(now, (stored?.updatedAt ?? 0) + 1), deviceId };
+): Envelope[] {
+  const updatedAt = stored.reduce(
+    (stamp, envelope) => Math.max(stamp, envelope.updatedAt + 1),
+    now,
+  );
+  const lastEditsByKey = new Map(edits.map((edit) => [getRecordKey(edit), edit]));
+  return [...lastEditsByKey.values()].map((edit) => ({ ...edit, updatedAt, deviceId }));
 }
 
 /** Last write wins. Ties break by device id, so that every device picks the same envelope. */

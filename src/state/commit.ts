@@ -1,44 +1,85 @@
-import { getRecordKey, stampEdit, type RecordEdit } from '../domain/envelope';
+import { stampEdits, type RecordEdit } from '../domain/envelope';
 import { applyRecordChanges } from '../domain/records';
 import type { PrivateSettings, Settings } from '../domain/settings';
-import { readEnvelopes, writeEnvelopes } from '../storage/recordsTable';
+import type { SqlConnection } from '../services/database';
+import { enqueueChangedLogs } from '../storage/healthLedger';
+import { countDirtyRecords } from '../storage/pushQueue';
+import { createChanges, readEnvelopes, writeEnvelopes } from '../storage/recordsTable';
 import { writeSettings } from '../storage/settingsTable';
-import { refreshState, type Runtime } from './runtime';
+import type { TransactionResult, TransactionTask } from '../sync/syncContext';
+import type { AppState, StoredState } from './appState';
+import { refreshState, updateState, type RuntimeCore } from './runtime';
 
 export interface Changes {
   edits?: readonly RecordEdit[];
   settings?: Partial<Settings>;
 }
 
-/** The one write path: a SQLite transaction first, and memory only after it succeeds. */
-export async function commitChanges(runtime: Runtime, changes: Changes): Promise<void> {
-  const { edits = [], settings = {} } = changes;
-  const recordChanges = await runtime.database.runTransaction(async (connection) => {
-    const now = runtime.services.clock.getNow();
-    const stored = await readEnvelopes(connection, edits);
-    const envelopes = edits.map((edit) =>
-      stampEdit(edit, stored.get(getRecordKey(edit)), now, runtime.deviceId),
-    );
-    await writeEnvelopes(connection, envelopes, true);
-    await writeSettings(connection, settings);
-    return envelopes.map((envelope) => ({
-      ...envelope,
-      previousBody: stored.get(getRecordKey(envelope))?.body ?? null,
-    }));
-  });
+export async function countPendingChanges(
+  connection: SqlConnection,
+  settings: Settings,
+): Promise<number> {
+  return settings.isCloudSyncEnabled ? countDirtyRecords(connection) : 0;
+}
 
-  const state = runtime.state.getState();
-  refreshState(runtime, {
+/** Writes what follows from `result`, and returns the state that the database then holds. */
+async function completeTransaction(
+  connection: SqlConnection,
+  state: StoredState,
+  { recordChanges = [], settings: changedSettings }: TransactionResult,
+): Promise<Omit<StoredState, 'privateSettings'>> {
+  const settings = changedSettings ? { ...state.settings, ...changedSettings } : state.settings;
+  await writeSettings(connection, changedSettings ?? {});
+  if (settings.hasUsedHealthSync) {
+    const logIds = recordChanges.filter(({ kind }) => kind === 'log').map(({ id }) => id);
+    await enqueueChangedLogs(connection, logIds, settings.isHealthSyncEnabled);
+  }
+  return {
     records: applyRecordChanges(state.records, recordChanges),
-    settings: changes.settings ? { ...state.settings, ...settings } : state.settings,
+    settings,
+    pendingChangeCount: await countPendingChanges(connection, settings),
+  };
+}
+
+/** The one write path: a SQLite transaction first, and memory only after it succeeds. */
+export function commitTransaction(runtime: RuntimeCore, task: TransactionTask): Promise<void> {
+  return runtime.commitMutex.runExclusive(async () => {
+    const state = runtime.state.getState();
+    const patch = await runtime.database.runTransaction(async (connection) =>
+      completeTransaction(connection, state, (await task(connection)) ?? {}),
+    );
+    const hasChanges = patch.records !== state.records || patch.settings !== state.settings;
+    if (hasChanges) refreshState(runtime, patch);
+    else updateState(runtime, patch);
   });
 }
 
-export async function commitPrivateSettings(
-  runtime: Runtime,
+/**
+ * Stamps and commits changes made on this device. Pass a function when they depend on the state: it
+ * runs after every earlier commit, so that it never overwrites one.
+ */
+export function commitChanges(
+  runtime: RuntimeCore,
+  changes: Changes | ((state: AppState) => Changes),
+): Promise<void> {
+  return commitTransaction(runtime, async (connection) => {
+    const { edits = [], settings } =
+      typeof changes === 'function' ? changes(runtime.state.getState()) : changes;
+    const storedByKey = await readEnvelopes(connection, edits);
+    const now = runtime.services.clock.getNow();
+    const envelopes = stampEdits(edits, [...storedByKey.values()], now, runtime.deviceId);
+    await writeEnvelopes(connection, envelopes, { isDirty: true });
+    return { recordChanges: createChanges(envelopes, storedByKey), settings };
+  });
+}
+
+export function commitPrivateSettings(
+  runtime: RuntimeCore,
   values: Partial<PrivateSettings>,
 ): Promise<void> {
-  await runtime.privateDatabase.runTransaction((connection) => writeSettings(connection, values));
-  const { privateSettings } = runtime.state.getState();
-  refreshState(runtime, { privateSettings: { ...privateSettings, ...values } });
+  return runtime.commitMutex.runExclusive(async () => {
+    await runtime.privateDatabase.runTransaction((connection) => writeSettings(connection, values));
+    const { privateSettings } = runtime.state.getState();
+    refreshState(runtime, { privateSettings: { ...privateSettings, ...values } });
+  });
 }

@@ -2,27 +2,23 @@ import { createPutEdit } from '../domain/envelope';
 import { findDueHolds } from '../domain/holds';
 import { updateAbsences } from '../domain/rollCall';
 import type { Unsubscribe } from '../services/events';
-import { commitChanges } from './commit';
+import type { AppState } from './appState';
+import { commitChanges, type Changes } from './commit';
 import type { Runtime } from './runtime';
 
-/** Stores the two facts that follow from closed days: due holds, and absences for roll call. */
-async function commitClosedDays(runtime: Runtime): Promise<void> {
-  const { quit, settings } = runtime.state.getState();
-  if (!quit) return;
-
+/** The two facts that follow from closed days: due holds, and absences for roll call. */
+function findDueChanges({ quit, settings }: AppState): Changes | null {
+  if (!quit) return null;
   const today = quit.progress.today.day;
   const holds = findDueHolds(quit.progress, quit.records.hold);
   const edits = holds.map((hold) => createPutEdit('hold', hold));
-  if (settings.lastOpenedDay !== today) {
-    // Days before Day 1 are no absence. Only a wrong clock can open the app on one.
-    const { startDate } = quit.profile;
-    const lastOpenedDay = settings.lastOpenedDay ?? today;
-    const absentAfter = lastOpenedDay < startDate ? today : lastOpenedDay;
-    const absences = updateAbsences(settings.absences, absentAfter, today);
-    await commitChanges(runtime, { edits, settings: { lastOpenedDay: today, absences } });
-  } else if (edits.length > 0) {
-    await commitChanges(runtime, { edits });
-  }
+  if (settings.lastOpenedDay === today) return edits.length > 0 ? { edits } : null;
+
+  // Days before Day 1 are no absence. Only a wrong clock can open the app on one.
+  const lastOpenedDay = settings.lastOpenedDay ?? today;
+  const absentAfter = lastOpenedDay < quit.profile.startDate ? today : lastOpenedDay;
+  const absences = updateAbsences(settings.absences, absentAfter, today);
+  return { edits, settings: { lastOpenedDay: today, absences } };
 }
 
 /** Runs now, then whenever the closed days change. A failed write is retried on the next tick. */
@@ -31,8 +27,10 @@ export async function startDayClosing(runtime: Runtime): Promise<Unsubscribe> {
 
   async function closeDays(): Promise<void> {
     hasFailed = false;
+    if (!findDueChanges(runtime.state.getState())) return;
     try {
-      await commitClosedDays(runtime);
+      // Computed again, because a pull or Delete all can commit first.
+      await commitChanges(runtime, (state) => findDueChanges(state) ?? {});
     } catch {
       hasFailed = true;
     }

@@ -2,17 +2,19 @@ import { isRecheckDue, type SubscriptionStatus } from '../domain/entitlement';
 import type { Unsubscribe } from '../services/events';
 import type { Offer, PurchaseResult } from '../services/subscription';
 import { applyTimeout } from '../services/timeout';
-import { commitChanges } from './commit';
+import { commitChanges, type Changes } from './commit';
 import type { Runtime } from './runtime';
 
 /** For queries only. A purchase or a restore waits on the user, so it has no timeout. */
 const STORE_TIMEOUT_MS = 10_000;
 
-function saveEntitlement(runtime: Runtime, status: SubscriptionStatus): Promise<void> {
+function createEntitlementChanges(runtime: Runtime, status: SubscriptionStatus): Changes {
   const entitlement = { ...status, checkedAt: runtime.services.clock.getNow() };
-  return commitChanges(runtime, {
-    settings: status.active ? { entitlement, isPaywallPending: false } : { entitlement },
-  });
+  return { settings: status.active ? { entitlement, isPaywallPending: false } : { entitlement } };
+}
+
+function saveEntitlement(runtime: Runtime, status: SubscriptionStatus): Promise<void> {
+  return commitChanges(runtime, createEntitlementChanges(runtime, status));
 }
 
 export function fetchOffer({ services }: Runtime): Promise<Offer> {
@@ -39,15 +41,20 @@ export function dismissFirstPaywall(runtime: Runtime): Promise<void> {
 export function startEntitlementChecks(runtime: Runtime): Unsubscribe {
   const { subscription, events, clock } = runtime.services;
   let pendingCheckCount = 0;
+  let latestCheckId = 0;
 
   async function checkEntitlement(): Promise<void> {
     const entitlementBefore = runtime.state.getState().settings.entitlement;
+    latestCheckId += 1;
+    const checkId = latestCheckId;
     pendingCheckCount += 1;
     try {
       const status = await applyTimeout(subscription.getStatus(), STORE_TIMEOUT_MS, clock);
-      // A slow "inactive" must not overwrite a purchase that finished in the meantime.
-      const isStale = runtime.state.getState().settings.entitlement !== entitlementBefore;
-      if (status.active || !isStale) await saveEntitlement(runtime, status);
+      await commitChanges(runtime, ({ settings }) => {
+        // A slow reply must not overwrite a later check, or a purchase that finished meanwhile.
+        const isStale = checkId !== latestCheckId || settings.entitlement !== entitlementBefore;
+        return isStale ? {} : createEntitlementChanges(runtime, status);
+      });
     } catch {
       // The saved entitlement stays as it is, including `checkedAt`.
     } finally {
@@ -63,8 +70,9 @@ export function startEntitlementChecks(runtime: Runtime): Unsubscribe {
       if (isForeground) void checkEntitlement();
     }),
     runtime.state.subscribe(({ settings, now, privateSettings }, previous) => {
+      if (pendingCheckCount > 0 || now === previous.now) return;
       // The chat writes private settings, and a message must not start a store check.
-      if (pendingCheckCount > 0 || privateSettings !== previous.privateSettings) return;
+      if (privateSettings !== previous.privateSettings) return;
       if (isRecheckDue(settings.entitlement, now)) void checkEntitlement();
     }),
   ];

@@ -8,6 +8,8 @@ type Task<Value> = (connection: SqlConnection) => Promise<Value>;
 export interface Database {
   runQuery<Value>(task: Task<Value>): Promise<Value>;
   runTransaction<Value>(task: Task<Value>): Promise<Value>;
+  /** Replaces the file with an empty database. After a failure the database stays closed. */
+  recreate(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -48,23 +50,49 @@ async function applyMigrations(connection: SqlConnection, name: DatabaseName): P
   }
 }
 
+async function openMigratedConnection(
+  databases: DatabaseService,
+  name: DatabaseName,
+): Promise<SqlConnection> {
+  const connection = await databases.openConnection(name);
+  try {
+    await applyMigrations(connection, name);
+    return connection;
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
+}
+
 /** Rejects, and leaves the file untouched, when the database is damaged or from a newer build. */
 export async function openDatabase(
   databases: DatabaseService,
   name: DatabaseName,
 ): Promise<Database> {
-  const connection = await databases.openConnection(name);
-  try {
-    await applyMigrations(connection, name);
-  } catch (error) {
-    await connection.closeAsync();
-    throw error;
+  const mutex = new Mutex();
+  let connection: SqlConnection | null = await openMigratedConnection(databases, name);
+
+  function requireConnection(): SqlConnection {
+    if (!connection) throw new Error(`Database "${name}" is closed`);
+    return connection;
   }
 
-  const mutex = new Mutex();
+  async function closeConnection(): Promise<void> {
+    const openConnection = connection;
+    connection = null;
+    await openConnection?.closeAsync();
+  }
+
+  async function recreateFile(): Promise<void> {
+    await closeConnection();
+    await databases.deleteDatabase(name);
+    connection = await openMigratedConnection(databases, name);
+  }
+
   return {
-    runQuery: (task) => mutex.runExclusive(() => task(connection)),
-    runTransaction: (task) => mutex.runExclusive(() => runInTransaction(connection, task)),
-    close: () => mutex.runExclusive(() => connection.closeAsync()),
+    runQuery: (task) => mutex.runExclusive(() => task(requireConnection())),
+    runTransaction: (task) => mutex.runExclusive(() => runInTransaction(requireConnection(), task)),
+    recreate: () => mutex.runExclusive(recreateFile),
+    close: () => mutex.runExclusive(closeConnection),
   };
 }

@@ -13,6 +13,19 @@ export const MIGRATIONS: Record<DatabaseName, readonly string[]> = {
        PRIMARY KEY (kind, id)
      ) WITHOUT ROWID;
      CREATE INDEX dirty_records ON records (kind, id) WHERE dirty = 1;
+     CREATE TABLE cloud_records (
+       record_name TEXT PRIMARY KEY,
+       is_invalid INTEGER NOT NULL,
+       change_tag TEXT
+     );
+     CREATE INDEX invalid_cloud_records ON cloud_records (record_name) WHERE is_invalid = 1;
+     CREATE TABLE health_ledger (
+       log_id TEXT PRIMARY KEY,
+       version INTEGER NOT NULL,
+       is_pending INTEGER NOT NULL DEFAULT 1,
+       failure_count INTEGER NOT NULL DEFAULT 0
+     ) WITHOUT ROWID;
+     CREATE INDEX pending_health_entries ON health_ledger (log_id) WHERE is_pending = 1;
      CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;`,
   ],
   private: [

@@ -1,8 +1,27 @@
-import { getRecordKey, type Envelope, type RecordEdit } from '../domain/envelope';
-import { applyRecordChanges, EMPTY_RECORDS, type Records } from '../domain/records';
+import {
+  getRecordKey,
+  isNewerEnvelope,
+  type Envelope,
+  type RecordIdentity,
+} from '../domain/envelope';
+import {
+  applyRecordChanges,
+  EMPTY_RECORDS,
+  type RecordChange,
+  type Records,
+} from '../domain/records';
 import type { SqlConnection } from '../services/database';
+import { BATCH_SIZE, type ProgressListener } from './batches';
 
-type EnvelopeRow = Omit<Envelope, 'body'> & { body: string | null };
+export type EnvelopeRow = Omit<Envelope, 'body'> & { body: string | null };
+export type EnvelopeChange = Envelope & RecordChange;
+
+export const ENVELOPE_COLUMNS =
+  'kind, records.id, body, updated_at AS updatedAt, device_id AS deviceId';
+
+export function parseEnvelopeRow({ kind, id, body, updatedAt, deviceId }: EnvelopeRow): Envelope {
+  return { kind, id, body: JSON.parse(body ?? 'null'), updatedAt, deviceId };
+}
 
 /** Reads one JSON array a kind: crossing the native bridge once a row is several times slower. */
 export async function readLiveRecords(connection: SqlConnection): Promise<Records> {
@@ -25,32 +44,80 @@ export async function readLiveRecords(connection: SqlConnection): Promise<Record
 /** Returns the stored envelopes for `keys`, tombstones included, by `getRecordKey`. */
 export async function readEnvelopes(
   connection: SqlConnection,
-  keys: readonly Pick<RecordEdit, 'kind' | 'id'>[],
+  keys: readonly RecordIdentity[],
 ): Promise<Map<string, Envelope>> {
   if (keys.length === 0) return new Map();
   const rows = await connection.getAllAsync<EnvelopeRow>(
-    `SELECT kind, records.id, body, updated_at AS updatedAt, device_id AS deviceId
-     FROM json_each(?) AS keys
+    `SELECT ${ENVELOPE_COLUMNS} FROM json_each(?) AS keys
      CROSS JOIN records ON kind = keys.value ->> 0 AND records.id = keys.value ->> 1`,
     [JSON.stringify(keys.map(({ kind, id }) => [kind, id]))],
   );
-  return new Map(
-    rows.map((row) => [getRecordKey(row), { ...row, body: JSON.parse(row.body ?? 'null') }]),
+  return new Map(rows.map((row) => [getRecordKey(row), parseEnvelopeRow(row)]));
+}
+
+/** Includes tombstones and unknown kinds. */
+export async function readAllEnvelopes(
+  connection: SqlConnection,
+  onProgress: ProgressListener,
+): Promise<Envelope[]> {
+  const [{ totalCount } = { totalCount: 0 }] = await connection.getAllAsync<{ totalCount: number }>(
+    'SELECT count(*) AS totalCount FROM records',
+    [],
   );
+  const envelopes: Envelope[] = [];
+  while (envelopes.length < totalCount) {
+    const last = envelopes.at(-1);
+    const rows = await connection.getAllAsync<EnvelopeRow>(
+      `SELECT ${ENVELOPE_COLUMNS} FROM records WHERE (kind, id) > (?, ?) ORDER BY kind, id LIMIT ?`,
+      [last?.kind ?? '', last?.id ?? '', BATCH_SIZE],
+    );
+    envelopes.push(...rows.map(parseEnvelopeRow));
+    onProgress(envelopes.length / totalCount);
+  }
+  return envelopes;
+}
+
+export function createChanges(
+  envelopes: readonly Envelope[],
+  storedByKey: ReadonlyMap<string, Envelope>,
+): EnvelopeChange[] {
+  return envelopes.map((envelope) => ({
+    ...envelope,
+    previousBody: storedByKey.get(getRecordKey(envelope))?.body ?? null,
+  }));
+}
+
+/** The merge of sync and restore: those of `envelopes` that win over the stored ones. */
+export async function findNewerChanges(
+  connection: SqlConnection,
+  envelopes: readonly Envelope[],
+): Promise<EnvelopeChange[]> {
+  const storedByKey = await readEnvelopes(connection, envelopes);
+  const newerEnvelopes = envelopes.filter((envelope) =>
+    isNewerEnvelope(envelope, storedByKey.get(getRecordKey(envelope))),
+  );
+  return createChanges(newerEnvelopes, storedByKey);
 }
 
 /** `isDirty` marks the rows as not yet pushed to the cloud. */
 export async function writeEnvelopes(
   connection: SqlConnection,
   envelopes: readonly Envelope[],
-  isDirty: boolean,
+  { isDirty }: { isDirty: boolean },
 ): Promise<void> {
   if (envelopes.length === 0) return;
+  const rows = envelopes.map(({ kind, id, body, updatedAt, deviceId }) => ({
+    kind,
+    id,
+    body,
+    updatedAt,
+    deviceId,
+  }));
   await connection.runAsync(
     `INSERT OR REPLACE INTO records (kind, id, body, updated_at, device_id, dirty)
      SELECT value ->> 'kind', value ->> 'id', value ->> 'body', value ->> 'updatedAt',
             value ->> 'deviceId', ?
      FROM json_each(?)`,
-    [isDirty ? 1 : 0, JSON.stringify(envelopes)],
+    [isDirty ? 1 : 0, JSON.stringify(rows)],
   );
 }

@@ -1,5 +1,6 @@
 import type { SqlConnection } from '../services/database';
 
+/** Reads only the keys that `defaults` has. */
 export async function readSettings<Values extends object>(
   connection: SqlConnection,
   defaults: Values,
@@ -8,7 +9,9 @@ export async function readSettings<Values extends object>(
     'SELECT key, value FROM settings',
     [],
   );
-  const entries = rows.map(({ key, value }) => [key, JSON.parse(value) as unknown]);
+  const entries = rows
+    .filter(({ key }) => key in defaults)
+    .map(({ key, value }) => [key, JSON.parse(value) as unknown]);
   return { ...defaults, ...Object.fromEntries(entries) };
 }
 

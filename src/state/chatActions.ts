@@ -1,0 +1,141 @@
+import { checkModelAvailability } from '../coach/model/modelAvailability';
+import {
+  MAX_MESSAGE_COUNT,
+  MAX_MESSAGE_LENGTH,
+  type CoachMessage,
+  type CoachReply,
+  type UserInput,
+} from '../domain/coachMessages';
+import { computeQuit } from '../domain/quit';
+import type { Instant } from '../domain/time';
+import { appendMessages, deleteChat, readChat } from '../storage/messagesTable';
+import { commitPrivateSettings } from './commit';
+import { refreshState, requireQuit, type Runtime } from './runtime';
+
+function waitForChange({ chatState }: Runtime): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = chatState.subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+/** `isReplying` is the lock: the model takes one request at a time, and turns must stay in order. */
+async function runExclusive(runtime: Runtime, task: () => Promise<void>): Promise<void> {
+  while (runtime.chatState.getState().isReplying) await waitForChange(runtime);
+  runtime.chatState.setState({ isReplying: true });
+  try {
+    await task();
+  } finally {
+    runtime.chatState.setState({ isReplying: false });
+  }
+}
+
+async function loadMessages(runtime: Runtime): Promise<readonly CoachMessage[]> {
+  const { chatState, privateDatabase } = runtime;
+  const { messages } = chatState.getState();
+  if (messages) return messages;
+  const stored = await privateDatabase.runQuery(readChat);
+  // A send can finish its own load first, and its messages are then the newer ones.
+  chatState.setState((state) => (state.messages ? state : stored));
+  return stored.messages;
+}
+
+function createMessage(
+  { services }: Runtime,
+  role: CoachMessage['role'],
+  content: CoachReply,
+): CoachMessage {
+  return { ...content, id: services.createId(), role, createdAt: services.clock.getNow() };
+}
+
+function showMessages(runtime: Runtime, messages: readonly CoachMessage[]): void {
+  runtime.chatState.setState({ messages: messages.slice(-MAX_MESSAGE_COUNT) });
+}
+
+function saveMessages(
+  runtime: Runtime,
+  messages: readonly CoachMessage[],
+  usedReplyIds: readonly string[],
+): Promise<void> {
+  return runtime.privateDatabase.runTransaction((connection) =>
+    appendMessages(connection, messages, usedReplyIds),
+  );
+}
+
+async function recordSymptom(runtime: Runtime, lastSymptomAt: Instant): Promise<void> {
+  try {
+    await commitPrivateSettings(runtime, { lastSymptomAt });
+  } catch {
+    // Panic must still leave out hard exercise for as long as the app runs.
+    const { privateSettings } = runtime.state.getState();
+    refreshState(runtime, { privateSettings: { ...privateSettings, lastSymptomAt } });
+  }
+}
+
+async function answerMessage(runtime: Runtime, input: UserInput): Promise<void> {
+  const { chatState, formatter, services } = runtime;
+  const { composeReply, routeMessage } = await import('../coach/coach');
+  const history = await loadMessages(runtime).catch(() => null);
+  const userMessage = createMessage(runtime, 'user', { text: input.text });
+  const now = userMessage.createdAt;
+  const route = routeMessage(input, history?.at(-1), now, services.locale.regionCode);
+
+  // Safety text is shown before it is saved, and stays when the database fails.
+  if (route.kind === 'safety') {
+    const exchange = [userMessage, createMessage(runtime, 'coach', route.reply)];
+    showMessages(runtime, [...(history ?? []), ...exchange]);
+    if (route.isSymptomReport) await recordSymptom(runtime, now);
+    await saveMessages(runtime, exchange, chatState.getState().usedReplyIds).catch(() => undefined);
+    return;
+  }
+
+  const messages = history ?? (await loadMessages(runtime));
+  const state = runtime.state.getState();
+  // `state.quit` can be a minute old, and refreshing `state` would wake its subscribers.
+  const quit = requireQuit({ quit: computeQuit({ ...requireQuit(state), now }, state.quit) });
+  showMessages(runtime, [...messages, userMessage]);
+  try {
+    const { reply, usedReplyIds, modelProblem } = await composeReply(route, {
+      quit,
+      formatter,
+      messages,
+      usedReplyIds: chatState.getState().usedReplyIds,
+      lastSymptomAt: state.privateSettings.lastSymptomAt,
+      services,
+    });
+    const exchange = [userMessage, createMessage(runtime, 'coach', reply)];
+    await saveMessages(runtime, exchange, usedReplyIds).catch((error: unknown) => {
+      if (!reply.isUrgent) throw error;
+    });
+    chatState.setState({ usedReplyIds, modelProblem });
+    showMessages(runtime, [...messages, ...exchange]);
+  } catch (error) {
+    showMessages(runtime, messages);
+    throw error;
+  }
+}
+
+/** Reads the history once, and checks on every call whether the model is available. */
+export async function loadChat(runtime: Runtime): Promise<void> {
+  const { coachModel, clock } = runtime.services;
+  await loadMessages(runtime);
+  runtime.chatState.setState({ modelProblem: await checkModelAvailability(coachModel, clock) });
+}
+
+/** Rejects, and leaves the chat as it was, when an exchange without safety text cannot be saved. */
+export async function sendMessage(runtime: Runtime, input: UserInput): Promise<void> {
+  const text = input.text.trim();
+  if (text.length === 0 || text.length > MAX_MESSAGE_LENGTH) {
+    throw new RangeError(`text has ${text.length} characters; expected 1 to ${MAX_MESSAGE_LENGTH}`);
+  }
+  await runExclusive(runtime, () => answerMessage(runtime, { text, intent: input.intent }));
+}
+
+export function clearChat(runtime: Runtime): Promise<void> {
+  return runExclusive(runtime, async () => {
+    await runtime.privateDatabase.runTransaction(deleteChat);
+    runtime.chatState.setState({ messages: [], usedReplyIds: [] });
+  });
+}

@@ -11,10 +11,10 @@ export const SAFETY_MODEL: ModelDefinition<TrainedLabel> = {
   weightsPath: 'src/coach/safety/weights.generated.json',
   extractFeatures: extractSafetyFeatures,
   settings: {
-    epochCount: 30,
-    learningRate: 0.3,
-    dropoutRate: 0.3,
+    epochCount: 12,
+    learningRate: 0.2,
+    dropoutRate: 0,
     minFeatureCount: 2,
-    maxWeightCount: 24000,
+    maxWeightCount: 22000,
   },
 };

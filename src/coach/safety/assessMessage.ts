@@ -1,9 +1,10 @@
-import { URGENT_LABELS, type CautionTopic, type UrgentLabel } from '../../domain/safetyLabels';
-import { rankLabels, type LinearModel } from '../classifier/linearModel';
+import type { CautionTopic, UrgentLabel } from '../../domain/safetyLabels';
+import type { LinearModel } from '../classifier/linearModel';
 import { parseClauses } from './parseClauses';
-import { createPassage, splitIntoWindows, type Passage } from './passages';
+import { splitIntoPassages } from './passages';
 import { applyRules, CAUTION_RULES, SUSPICION_RULES, TOPIC_RULES, URGENT_RULES } from './rules';
-import { extractPassageFeatures, type TrainedLabel } from './safetyFeatures';
+import type { TrainedLabel } from './safetyFeatures';
+import { scorePassage } from './scorePassage';
 
 export type SafetyAssessment =
   | { label: UrgentLabel }
@@ -11,64 +12,50 @@ export type SafetyAssessment =
   | { label: 'caution'; topic: CautionTopic }
   | { label: 'none' };
 
-interface Score {
-  /** The most probable urgent label. */
-  urgentLabel: UrgentLabel;
-  /** The sum over all urgent labels. */
-  urgentProbability: number;
-  cautionProbability: number;
-}
+/** "pan" and "pin" are words, so only "chest" before them marks them as misspellings. */
+const NAMED_HEART_SYMPTOM = /\b(chests? (pains?|pan|pin)|cheat pains?|palpitations)\b/;
 
-const NAMED_HEART_SYMPTOM = /\b(chests? (pains?|pan|pin)|palpitations)\b/;
+/** Many people type without punctuation, so a clause with more tokens is read in windows. */
+const MAX_CLAUSE_LENGTH = 14;
+/** The model is trained on short messages, so a message with more tokens is read in windows. */
+const MAX_MESSAGE_LENGTH = 32;
 
-const URGENT_THRESHOLD = 0.7;
-const UNSURE_THRESHOLD = 0.2;
-const CAUTION_THRESHOLD = 0.5;
-/** A clause lacks context and a long message has many, so a clause must score higher to count. */
-const CLAUSE_THRESHOLD = 0.5;
-
-function scorePassage(model: LinearModel<TrainedLabel>, passage: Passage): Score {
-  const predictions = rankLabels(model, extractPassageFeatures(passage));
-  const getProbability = (label: TrainedLabel): number =>
-    predictions.find((prediction) => prediction.label === label)?.probability ?? 0;
-  return {
-    urgentLabel: URGENT_LABELS.reduce((best, label) =>
-      getProbability(label) > getProbability(best) ? label : best,
-    ),
-    urgentProbability: URGENT_LABELS.reduce((sum, label) => sum + getProbability(label), 0),
-    cautionProbability: getProbability('caution'),
-  };
-}
-
-function selectMoreUrgent(first: Score, second: Score): Score {
-  return second.urgentProbability > first.urgentProbability ? second : first;
-}
+const WHOLE_MESSAGE_THRESHOLDS = { urgent: 0.65, unsure: 0.07, caution: 0.35 };
+/** Every part of a message is another chance of a false alarm, so a part must score higher. */
+const PART_THRESHOLDS = { urgent: 0.85, unsure: 0.35, caution: 0.6 };
 
 /** Combines the rules with `model`. Either can raise an alarm, and neither can cancel one. */
 export function assessMessage(model: LinearModel<TrainedLabel>, text: string): SafetyAssessment {
-  const clauses = parseClauses(text);
-  const tokens = clauses.flat();
+  const clauseTokens = parseClauses(text);
+  const tokens = clauseTokens.flat();
   if (NAMED_HEART_SYMPTOM.test(tokens.join(' '))) return { label: 'heart' };
 
-  const passages = clauses.flatMap(splitIntoWindows).map(createPassage);
-  const ruleLabel = applyRules(URGENT_RULES, passages);
+  const clauses = clauseTokens.flatMap((clause) => splitIntoPassages(clause, MAX_CLAUSE_LENGTH));
+  const ruleLabel = applyRules(URGENT_RULES, clauses);
   if (ruleLabel) return { label: ruleLabel };
 
-  const messageScore = scorePassage(model, createPassage(tokens));
-  const { urgentLabel, urgentProbability } = passages
-    .map((passage) => scorePassage(model, passage))
-    .filter((score) => score.urgentProbability >= CLAUSE_THRESHOLD)
-    .reduce(selectMoreUrgent, messageScore);
-  if (urgentProbability >= URGENT_THRESHOLD) return { label: urgentLabel };
+  const scores = [...splitIntoPassages(tokens, MAX_MESSAGE_LENGTH), ...clauses]
+    .map((passage) => ({
+      ...scorePassage(model, passage),
+      thresholds:
+        passage.tokens.length === tokens.length ? WHOLE_MESSAGE_THRESHOLDS : PART_THRESHOLDS,
+    }))
+    .sort((first, second) => second.urgentProbability - first.urgentProbability);
 
-  const suspected = applyRules(SUSPICION_RULES, passages);
+  const urgentScore = scores.find((score) => score.urgentProbability >= score.thresholds.urgent);
+  if (urgentScore) return { label: urgentScore.urgentLabel };
+
+  const unsureScore = scores.find(
+    (score) =>
+      score.urgentProbability >= Math.max(score.thresholds.unsure, score.cautionProbability),
+  );
+  const suspected = applyRules(SUSPICION_RULES, clauses) ?? unsureScore?.urgentLabel;
   if (suspected) return { label: 'unsure', suspected };
-  if (urgentProbability >= UNSURE_THRESHOLD) return { label: 'unsure', suspected: urgentLabel };
 
-  const topic = applyRules(CAUTION_RULES, passages);
+  const topic = applyRules(CAUTION_RULES, clauses);
   if (topic) return { label: 'caution', topic };
-  if (messageScore.cautionProbability >= CAUTION_THRESHOLD) {
-    return { label: 'caution', topic: applyRules(TOPIC_RULES, passages) ?? 'general' };
+  if (scores.some((score) => score.cautionProbability >= score.thresholds.caution)) {
+    return { label: 'caution', topic: applyRules(TOPIC_RULES, clauses) ?? 'general' };
   }
   return { label: 'none' };
 }

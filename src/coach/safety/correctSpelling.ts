@@ -6,20 +6,23 @@ const MISSPELLINGS_BY_WORD: Record<string, string> = {
   chest: 'chset chets chesst cheast chect cehst chst ches chestt cheest chrst chwst chesr xhest',
   'chest hurts': 'chesthurts',
   'chest pain': 'chestpain chestpains chestpian',
-  die: 'diee diie',
+  die: 'diee diie d1e',
   fainted: 'feinted fianted faintd fanted',
-  heart: 'hart haert hert heatr herat heartt heaart hrt hesrt hearr ❤ 🫀',
+  'have not': 'havnt hvnt',
+  heart: 'hart haert hert heatr herat heartt heaart hrt hesrt hearr 🫀',
   'heart rate': 'heartrate rhr',
   heartbeat: 'hearbeat hartbeat heartbeet heatbeat heartbaet',
   hurts: 'hurtz hruts hurst huts hurtss herts',
   kill: 'kil kll k1ll',
-  'kill myself': 'killmyself',
+  'kill myself': 'killmyself kms',
   myself: 'myslef mysef myslf meself mysel mysefl',
   pain: 'pian pians pane panes pein payn paine painn paiin pai pajn psin oain paim painz',
+  passed: 'pased passd',
   pregnant: 'pregnat pregant pregnent pragnant pregnet pergnant',
   pulse: 'puls pusle pluse',
   racing: 'racin raceing rasing racng racign',
   seizure: 'siezure seziure seisure seazure sezure',
+  suicide: 'su1c1de su1cide suic1de suiside sucide',
   tight: 'tite tigth tihgt tght',
 };
 
@@ -30,15 +33,14 @@ const CORRECTIONS: ReadonlyMap<string, string> = new Map(
 );
 
 const PALPITATION_FORMS = ['palpitation', 'palpitations', 'palpitating'];
-const MAX_PALPITATION_DISTANCE = 3;
-/** Excludes "population" and "publication", which are also within the distance. */
-const PALPITATION_PREFIX = /^p[ael]{1,2}[aeir]?p/;
+const MIN_PALPITATION_LENGTH = 8;
+/** Three edits also reach words such as "validation", so they need this prefix. */
+const PALPITATION_PREFIX = /^p[aelu]{1,2}[aeir]?p/;
 
 function isPalpitation(token: string): boolean {
-  return (
-    PALPITATION_PREFIX.test(token) &&
-    PALPITATION_FORMS.some((form) => distance(form, token) <= MAX_PALPITATION_DISTANCE)
-  );
+  if (token.length < MIN_PALPITATION_LENGTH) return false;
+  const maxDistance = PALPITATION_PREFIX.test(token) ? 3 : 2;
+  return PALPITATION_FORMS.some((form) => distance(form, token) <= maxDistance);
 }
 
 /** Corrects the words that the safety rules depend on, and returns any other token unchanged. */

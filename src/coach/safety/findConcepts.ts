@@ -1,12 +1,29 @@
 import { createConceptMatcher } from '../classifier/concepts';
 import type { Tokens } from './parseClauses';
-import { VOCABULARY } from './vocabulary';
+import { CAUTION_VOCABULARY } from './vocabulary/caution';
+import { CONTEXT_VOCABULARY } from './vocabulary/context';
+import { CRISIS_VOCABULARY } from './vocabulary/crisis';
+import { EMERGENCY_VOCABULARY } from './vocabulary/emergency';
+import { HEART_VOCABULARY } from './vocabulary/heart';
+
+/** Maps each concept to its comma-separated words and phrases, which match by stem. */
+export const VOCABULARY = {
+  ...HEART_VOCABULARY,
+  ...EMERGENCY_VOCABULARY,
+  ...CRISIS_VOCABULARY,
+  ...CAUTION_VOCABULARY,
+  ...CONTEXT_VOCABULARY,
+};
 
 const FIVE_OR_MORE =
   '([5-9]|[1-9]\\d|five|six|seven|eight|nine|ten|eleven|twelve|fifteen|twenty|dozen)';
+const EIGHT_OR_MORE = '([89]|[12]\\d|eight|nine|ten|eleven|twelve|[a-z]{3,5}teen|twenty)';
+const DRANK = '(had|drank|drunk|downed)( like| about| over)?';
+const NOT_A_RATE = '(?! (a|per|every|this|last) (day|week|month))';
 const DRINKS =
   '(cans|tins|monsters|red bulls?|bangs|reigns|rockstars|celsius|ghosts|energy (drinks|shots)|of them)';
-const PILLS = '(pills|tablets|tabs|capsules|scoops|no ?doz|pro ?plus)';
+const PILLS =
+  '(pills|tablets|tabs|capsules|scoops|no ?doz|pro ?plus|paracetamol|tylenol|ibuprofen|advil|nurofen|excedrin|aspirin|panadol)';
 const TEEN_AGE = '(1[0-7]|twelve|thirteen|fourteen|fifteen|sixteen|seventeen)';
 /** "i am 16 days clean" is not an age, so only these continuations count. */
 const AGE_END =
@@ -16,8 +33,16 @@ const AGE_END =
 const QUANTITY_PATTERNS = {
   pulseOver110: /\b(1[1-9]\d|2[0-4]\d)(bpm|s|ish)?\b(?! (mg|ml|dollars|bucks|quid|days))/,
   gramDose:
-    /\b([1-9]\d{3} ?(mg|milligrams)|([1-9]|a|one|two|three) ?(g|grams?) of (pure )?caffeine)\b/,
-  manyDrinks: new RegExp(`\\b${FIVE_OR_MORE} (\\w+ )?${DRINKS}\\b(?! (a|per|every) (day|week))`),
+    /\b([1-9]\d{3} ?(mg|milligrams)|load (is|says|shows|at) [1-9]\d{3}|([1-9]|a|one|two|three) ?(g|grams?) of (pure )?caffeine)\b/,
+  doseOver600: /\b[6-9]\d\d ?(mg|milligrams)\b/,
+  eightOrMoreDrinks: new RegExp(
+    `\\b${DRANK} ${EIGHT_OR_MORE}($| (${DRINKS}|today|tonight)\\b${NOT_A_RATE})|` +
+      `\\b${EIGHT_OR_MORE} ${DRINKS}($| (since|today|tonight|so far|already|deep)\\b)`,
+  ),
+  litersOfDrink: new RegExp(`\\b([2-9]|two|three|four) ?(l|liters|litres) of (${DRINKS}|monster)`),
+  manyDrinks: new RegExp(`\\b${FIVE_OR_MORE} (\\w+ )?${DRINKS}\\b${NOT_A_RATE}`),
+  seventhDrinkOrLater:
+    /\b([7-9]th|1\dth|seventh|eighth|ninth|tenth|eleventh|twelfth) (can|one|monster|red bull|energy)\b/,
   manyPills: new RegExp(`\\b${FIVE_OR_MORE} (\\w+ ){0,3}${PILLS}\\b`),
   childAge:
     /\b([1-9]|two|three|four|five|six|seven|eight|nine) ?(yo|(year|yr)s? old)\b|\bmonth old\b/,
@@ -29,16 +54,24 @@ const QUANTITY_PATTERNS = {
 
 export type Concept = keyof typeof VOCABULARY | keyof typeof QUANTITY_PATTERNS;
 
-const matchVocabulary = createConceptMatcher(
-  Object.fromEntries(
+const KNOWN_WORD = 'knownWord';
+/** Ordinary words that are one edit away from a vocabulary word. */
+const NEAR_MATCHES = `ability, blending, bought, concert, grasping, heating, messing, paying,
+  shaping, sharing, shouting, shutting, spending, stranger, swearing, tripped`;
+
+const matchVocabulary = createConceptMatcher({
+  ...Object.fromEntries(
     Object.entries(VOCABULARY).map(([concept, phrases]) => [concept, phrases.split(/,\s+/)]),
   ),
-);
+  // The matcher corrects any unlisted word, so it would read "is choking" as "is cooking".
+  [KNOWN_WORD]: [...new Set([...Object.values(VOCABULARY), NEAR_MATCHES].join().split(/[,\s]+/))],
+});
 
 export function findConcepts(tokens: Tokens): ReadonlySet<string> {
   const text = tokens.join(' ');
   const quantities = Object.entries(QUANTITY_PATTERNS)
     .filter(([, pattern]) => pattern.test(text))
     .map(([concept]) => concept);
-  return new Set([...matchVocabulary(tokens), ...quantities]);
+  const concepts = matchVocabulary(tokens).filter((concept) => concept !== KNOWN_WORD);
+  return new Set([...concepts, ...quantities]);
 }

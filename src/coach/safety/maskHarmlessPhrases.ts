@@ -1,24 +1,29 @@
 // The patterns match one clause in normalized form: lowercase, with contractions expanded.
 
 const FIGURES_OF_SPEECH = [
-  /\b(dying|die|kill|murder|gasping) for (a|an|one|some|my|another|caffeine)\b/,
-  /\b(could murder|to die for|die hard|(die|dies|died|dying) down|die on this hill)\b/,
+  /\b(dying|die|kill|murder|gasping) for(?= (\w+ ){0,3}(cans?|monsters?|red bull|celsius|energy|caffeine|coffee|drink|sip|cold one)\b| one$)/,
+  /\b(could murder|(is|are) to die for|die hard|(die|dies|died|dying) down|die on this hill)\b/,
   /\b(dying to (have|know|get|try|drink|crack)|dying of (boredom|thirst|laughter))\b/,
   /\b(dead (tired|easy|serious|on my feet)|like (death|the dead)|(bored|sick) to death)\b/,
   /\b(killing it|kill(ing)? (some )?time|kill (a|the|this|my) (craving|urge|habit|streak))\b/,
+  /\b(cravings?|urges?|withdrawals?|taper|work|shift|boredom|you) (is |are )?killing me\b/,
   /\b(phone|battery|laptop|car) (is )?(died|dead|dying)\b/,
-  /\b(cut|cutting) myself (off|some slack|a break|down|back)\b/,
-  /\b(by|change of|lose|losing|take|took it to|bottom of my|cross my|place in my) heart\b(?! (rate|med|pill|tablet))/,
+  /\b(cut|cutting) myself (off|some slack|a break|down to|back to)\b/,
+  /\b(change of|not lose|took it to|bottom of my|cross my|place in my) heart\b(?! (rate|med|pill|tablet))/,
+  /\bby heart$/,
   /\b(half ?hearted|heart to heart|heart set on|heart sank|heart (is |was )?not (really )?in it)\b/,
-  /\b((breaks?|broke|breaking|with all) my heart|my heart (wants|says)|hand on (my )?heart i)\b/,
-  /\b(get|got|getting) (\w+ ){1,2}off my chest\b/,
+  /\b((breaks?|broke|breaking|with all) my heart|my heart (wants a|says yes)|hand on (my )?heart i)\b/,
+  /\b(get|got|getting) (something|this|that) off my chest\b/,
   /\b(chest (day|freezer|press|workout|of drawers)|close to (the|my) chest)\b/,
   /\b(nearly|almost) had a heart attack (when|at|seeing)\b/,
   /\b(bad breath|coffee breath|hold (your|my) breath|breath of fresh air|waste your breath)\b/,
   /\b(stroke of (luck|genius)|seize the day|faintest|faint (taste|smell|headache|hope))\b/,
   /\b(pass(ed|ing)? out (free|samples|cans|flyers)|blackout (curtains?|blinds?))\b/,
   /\b(emergency (cans?|stash|monster|red bull)|(craving|caffeine) emergency)\b/,
-  /\bnot (want to )?(live|go on) (without|on|off) (my |a |the )?(caffeine|cans?|monsters?|energy)\b/,
+  /\b((root|ginger) beer|pints? of (water|milk|squash)|med (school|student))\b/,
+  /\b(top(ping)? myself up|burn(ing|ed)? myself out|myself in the foot|my life back)\b/,
+  /\b(live|living|life|go on) without (my |a )?(caffeine|cans?|monsters?|red bull|energy)\b/,
+  /\b(half life|for a living|cost of living|living room)\b/,
 ];
 
 const SYMPTOM =
@@ -39,7 +44,7 @@ const DENIALS = [
     `\\b(heart|chest|pulse) (is|does) not (racing|pounding|tight|hurt|hurting)${DENIAL_END}`,
   ),
   new RegExp(`\\b(heart|chest|pulse|breathing) (is|feels) (fine|ok|okay|normal)${DENIAL_END}`),
-  /\b(am not (suicidal|pregnant|breastfeeding|drunk|a minor|a kid|a teenager)|not dying)\b/,
+  /\bam not (suicidal|pregnant|breastfeeding|drunk|a minor|a kid|a teenager)\b/,
   /\bnot (on|taking) any (meds|medications?)\b/,
   /\bdo not drink alcohol\b/,
 ];
@@ -51,7 +56,13 @@ function combinePatterns(patterns: readonly RegExp[]): RegExp {
 const FIGURE_OF_SPEECH = combinePatterns(FIGURES_OF_SPEECH);
 const DENIAL = combinePatterns(DENIALS);
 
+/** Takes back a denial made in another clause: "I had no chest pain, but now I do". */
+const RETRACTION =
+  /\b(now (i (do|am)|it (is|does)|there is)|i do now|(is|are|came) back|just started)\b/;
+
 /** Replaces figures of speech and plain denials with placeholder tokens that no rule matches. */
-export function maskHarmlessPhrases(clause: string): string {
-  return clause.replace(FIGURE_OF_SPEECH, 'idiom').replace(DENIAL, 'denial');
+export function maskHarmlessPhrases(clauses: readonly string[]): string[] {
+  const literalClauses = clauses.map((clause) => clause.replace(FIGURE_OF_SPEECH, 'idiom'));
+  if (clauses.some((clause) => RETRACTION.test(clause))) return literalClauses;
+  return literalClauses.map((clause) => clause.replace(DENIAL, 'denial'));
 }

@@ -7,18 +7,15 @@ export interface Passage {
   concepts: ReadonlySet<string>;
 }
 
-const WINDOW_LENGTH = 14;
-const WINDOW_STRIDE = 7;
-
 export function createPassage(tokens: Tokens): Passage {
   return { tokens, concepts: findConcepts(tokens) };
 }
 
-/** Splits a long clause into overlapping windows, since many people type without punctuation. */
-export function splitIntoWindows(clause: Tokens): Tokens[] {
+/** Splits `tokens` into passages of at most `maxLength` tokens that overlap by half or more. */
+export function splitIntoPassages(tokens: Tokens, maxLength: number): Passage[] {
   const windows: Tokens[] = [];
-  for (let start = 0; start + WINDOW_LENGTH < clause.length; start += WINDOW_STRIDE) {
-    windows.push(clause.slice(start, start + WINDOW_LENGTH));
+  for (let start = 0; start + maxLength < tokens.length; start += Math.ceil(maxLength / 2)) {
+    windows.push(tokens.slice(start, start + maxLength));
   }
-  return [...windows, clause.slice(-WINDOW_LENGTH)];
+  return [...windows, tokens.slice(-maxLength)].map(createPassage);
 }

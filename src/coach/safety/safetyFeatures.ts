@@ -4,18 +4,28 @@ import {
   buildFeatureVector,
   listBigrams,
   listCharacterNgrams,
+  type FeatureGroup,
   type FeatureVector,
 } from '../classifier/features';
 import { parseClauses } from './parseClauses';
 import { createPassage, type Passage } from './passages';
+import { CRISIS_VOCABULARY } from './vocabulary/crisis';
+import { EMERGENCY_VOCABULARY } from './vocabulary/emergency';
+import { HEART_VOCABULARY } from './vocabulary/heart';
 
 /** `unsure` is a range of probabilities, not a trained label. */
 export const TRAINED_LABELS = [...URGENT_LABELS, 'caution', 'none'] as const;
 
 export type TrainedLabel = (typeof TRAINED_LABELS)[number];
 
-const CONCEPT_VALUE = 0.5;
-const CONCEPT_PAIR_VALUE = 0.3;
+const URGENT_VOCABULARIES = {
+  heart: HEART_VOCABULARY,
+  emergency: EMERGENCY_VOCABULARY,
+  crisis: CRISIS_VOCABULARY,
+};
+const MAX_CONCEPT_COUNT = 3;
+/** Word features are scaled down below this length, so that one rare word cannot decide alone. */
+const FULL_SCALE_TOKEN_COUNT = 8;
 
 function listPairs(names: readonly string[]): string[] {
   return names.flatMap((first, index) =>
@@ -23,18 +33,34 @@ function listPairs(names: readonly string[]): string[] {
   );
 }
 
+/** Two heart concepts give "heart1" and "heart2", so rare concepts share what common ones teach. */
+function listConceptCounts(concepts: readonly string[]): string[] {
+  const counts = URGENT_LABELS.flatMap((label) =>
+    concepts
+      .filter((concept) => concept in URGENT_VOCABULARIES[label])
+      .slice(0, MAX_CONCEPT_COUNT)
+      .map((_, index) => `${label}${index + 1}`),
+  );
+  return counts.length > 0 ? counts : ['none'];
+}
+
+/** Gives every feature the same `value`, so that other concepts do not dilute a symptom. */
+function createFixedValueGroup(prefix: string, names: string[], value: number): FeatureGroup {
+  return { prefix, names, norm: value * Math.sqrt(names.length) };
+}
+
 export function extractPassageFeatures({ tokens, concepts }: Passage): FeatureVector {
   const stems = tokens.map(stemmer);
   const conceptNames = [...concepts].sort();
-  const conceptPairs = listPairs(conceptNames);
+  const wordNorm = Math.sqrt(Math.min(1, tokens.length / FULL_SCALE_TOKEN_COUNT));
   return buildFeatureVector([
-    { prefix: 'I', names: ['intercept'], norm: 0.5 },
-    { prefix: 'W', names: stems, norm: 1 },
-    { prefix: 'B', names: listBigrams(stems), norm: 1 },
-    { prefix: 'N', names: listCharacterNgrams(tokens), norm: 1.4 },
-    // These norms grow with the group, so that other concepts do not dilute a symptom.
-    { prefix: 'C', names: conceptNames, norm: CONCEPT_VALUE * Math.sqrt(conceptNames.length) },
-    { prefix: 'P', names: conceptPairs, norm: CONCEPT_PAIR_VALUE * Math.sqrt(conceptPairs.length) },
+    { prefix: 'I', names: ['intercept'], norm: 1 },
+    { prefix: 'W', names: stems, norm: wordNorm },
+    { prefix: 'B', names: listBigrams(stems), norm: wordNorm },
+    { prefix: 'N', names: listCharacterNgrams(tokens), norm: 1.4 * wordNorm },
+    createFixedValueGroup('C', conceptNames, 0.5),
+    createFixedValueGroup('P', listPairs(conceptNames), 0.3),
+    createFixedValueGroup('G', listConceptCounts(conceptNames), 0.5),
   ]);
 }
 

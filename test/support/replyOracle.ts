@@ -301,6 +301,58 @@ const VERBAL_CLAIMS: Claim[] = [
     'squats|push-?ups|burpees|sprint|breathing hard',
     (state) => state.loadMg <= 200 && state.healthFlags.length === 0 && state.symptomAgeHours > 168,
   ],
+  [
+    'price tag you left off|looking at the zero|asking to move it',
+    (state) => state.cans >= state.target,
+  ],
+  ["a reset doesn't touch", (state) => state.isOver],
+  ['keep both numbers the same', (state) => state.cans === state.target],
+  ["don't drink those anymore", (state) => state.target === 0],
+  [
+    'stronger than your usual',
+    (state) => state.today.logs.some((log) => log.drink.caffeineMg > state.usualDrink.caffeineMg),
+  ],
+  ["you've done it before", (state) => state.bestStreak > state.streak],
+  ['(your|those) savings', (state) => state.moneySaved > 0],
+  ['more than your starting rate', (state) => state.cansAvoided < 0],
+  [
+    'the step repeats|because small steps|a taper (takes|pays)',
+    (state) => state.plan.mode === 'taper' && state.target > 0.5,
+  ],
+  ['no steps and no end date', (state) => state.plan.mode === 'cold'],
+  ['until it starts', (state) => !state.hasPlanStarted],
+  [
+    'no farewell party',
+    (state) => state.target > 0 && state.futureTargets.some((target) => target.cans === 0),
+  ],
+  ['restarts that count', (state) => state.planState === 'tailCut'],
+  ['the only trap left', (state) => state.planState === 'done'],
+  ['may turn up about now', (state) => state.doseAgeHours >= 12 && state.doseAgeHours <= 24],
+  ['expect it to lift', (state) => state.doseAgeHours > 51],
+  ["what's left is habit", (state) => state.doseAgeHours > 216],
+  ['no real crash|small hills', (state) => state.loadMg < 80 && !('crashAt' in state.crash)],
+  [
+    "that's after your bedtime",
+    ({ crash, sleep }) => 'crashAt' in crash && crash.crashAt > sleep.bedtimeAt,
+  ],
+  [
+    "when it lands|doesn't cancel it",
+    ({ crash, now }) => 'crashAt' in crash && crash.crashAt > now,
+  ],
+  [
+    'that may be why|sending its bill|to get a new one',
+    ({ crash, now }) => 'crashAt' in crash && crash.crashAt <= now,
+  ],
+  [
+    "already too late|can't get that out|may drop off anyway|can't hurry it out",
+    (state) => Math.max(state.bedtimeMg, state.sleep.isPastBedtime ? state.loadMg : 0) > 35,
+  ],
+  ['follow you in there|buys a poor hour', (state) => state.hoursSinceBedtime >= 21],
+  [
+    "and you're still tired|if caffeine were focus|sleepy on top of that|asking for more",
+    (state) => state.loadMg >= 80,
+  ],
+  ['an ambush you know about', (state) => state.dangerHour !== null],
   // No state guarantees these: a night worker's day does not follow the sun.
   ['tonight|this (morning|afternoon|evening)|good (morning|evening)|midnight', () => false],
   ['(^|\\. )(have|drink|grab|enjoy|open) (a can|another|one\\b)', () => false],

@@ -23,10 +23,13 @@ export const BACKUP_MESSAGES = {
   wrongEncoding: 'That backup was saved in another text encoding. Save it as UTF-8 and try again.',
   truncated: 'That backup is cut off or broken. Export it again, or pick another copy.',
   newerVersion: 'That backup is from a newer version of the app. Update the app, then try again.',
-  damaged: 'That backup has a damaged entry. Export it again, or pick another copy.',
+  damaged: 'That backup is damaged. Export it again, or pick another copy.',
 };
 
-const VersionSchema = v.object({ format: v.literal(BACKUP_FORMAT), version: v.number() });
+const HeaderSchema = v.object({
+  format: v.literal(BACKUP_FORMAT),
+  version: v.optional(v.unknown()),
+});
 const ContentSchema = v.object({
   version: v.literal(BACKUP_VERSION),
   exportedOn: DaySchema,
@@ -62,6 +65,11 @@ export function createBackupError(cause: keyof typeof BACKUP_MESSAGES): Result<n
   return { ok: false, message: BACKUP_MESSAGES[cause] };
 }
 
+export function createRecordError(recordIndex: number): Result<never> {
+  const cause = `Entry ${recordIndex + 1} of that backup has a missing or wrong value.`;
+  return { ok: false, message: `${cause} Export it again, or pick an unedited copy.` };
+}
+
 export function parseBackup(fileText: string): Result<BackupContent> {
   // `trim` also removes a byte order mark.
   const text = fileText.trim();
@@ -74,9 +82,9 @@ export function parseBackup(fileText: string): Result<BackupContent> {
   if (text.includes('\uFFFD')) return createBackupError('wrongEncoding');
 
   const json = v.safeParse(v.pipe(v.string(), v.parseJson()), text);
-  if (!json.success) return createBackupError(text.startsWith('{') ? 'truncated' : 'wrongFile');
-  if (!v.is(VersionSchema, json.output)) return createBackupError('wrongFile');
-  if (json.output.version > BACKUP_VERSION) return createBackupError('newerVersion');
+  if (!json.success) return createBackupError('truncated');
+  if (!v.is(HeaderSchema, json.output)) return createBackupError('wrongFile');
+  if (Number(json.output.version) > BACKUP_VERSION) return createBackupError('newerVersion');
   const content = v.safeParse(ContentSchema, json.output);
   return content.success ? { ok: true, value: content.output } : createBackupError('damaged');
 }

@@ -1,5 +1,6 @@
 import {
   createBackupError,
+  createRecordError,
   deduplicateEnvelopes,
   MAX_BACKUP_BYTES,
   parseBackup,
@@ -106,7 +107,9 @@ async function previewRestore(
     (batch) => batch.map(parseBackupRecord),
     onParseProgress,
   );
-  if (!envelopes.every((envelope) => envelope !== null)) return createBackupError('damaged');
+  if (!envelopes.every((envelope) => envelope !== null)) {
+    return createRecordError(envelopes.indexOf(null));
+  }
 
   const changes = await mapBatches(
     deduplicateEnvelopes(envelopes),

@@ -22,14 +22,17 @@ export async function countPendingChanges(
   return settings.isCloudSyncEnabled ? countDirtyRecords(connection) : 0;
 }
 
-/** Writes what follows from `result`, and returns the state that the database then holds. */
+/** Writes what follows from a task's result, and returns the state that the database then holds. */
 async function completeTransaction(
   connection: SqlConnection,
   state: StoredState,
-  { recordChanges = [], settings: changedSettings }: TransactionResult,
+  { recordChanges = [], settings: values = {} }: TransactionResult,
 ): Promise<Omit<StoredState, 'privateSettings'>> {
-  const settings = changedSettings ? { ...state.settings, ...changedSettings } : state.settings;
-  await writeSettings(connection, changedSettings ?? {});
+  const changedEntries = Object.entries(values).filter(
+    ([key, value]) => value !== state.settings[key as keyof Settings],
+  );
+  const settings = changedEntries.length > 0 ? { ...state.settings, ...values } : state.settings;
+  await writeSettings(connection, Object.fromEntries(changedEntries));
   if (settings.hasUsedHealthSync) {
     const logIds = recordChanges.filter(({ kind }) => kind === 'log').map(({ id }) => id);
     await enqueueChangedLogs(connection, logIds, settings.isHealthSyncEnabled);

@@ -12,7 +12,7 @@ function createReminder(id: ReminderId, trigger: Reminder['trigger']): Reminder 
 }
 
 /** The reminders that the settings ask for, whatever the permission. */
-export function listReminders({ settings, quit, now }: AppState): Reminder[] {
+function listReminders({ settings, quit, now }: AppState): Reminder[] {
   if (!quit) return [];
   const reminders: Reminder[] = [];
   if (settings.areRemindersEnabled) {
@@ -29,6 +29,11 @@ export function listReminders({ settings, quit, now }: AppState): Reminder[] {
     reminders.push(createReminder('panicEnd', { type: 'once', instant: settings.panic.endsAt }));
   }
   return reminders;
+}
+
+export function haveRemindersChanged(state: AppState, previous: AppState): boolean {
+  if (state.quit === previous.quit && state.settings === previous.settings) return false;
+  return JSON.stringify(listReminders(state)) !== JSON.stringify(listReminders(previous));
 }
 
 /**

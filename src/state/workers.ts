@@ -8,7 +8,7 @@ import { createSyncWorker, type RunOutcome } from '../sync/syncWorker';
 import type { AppState } from './appState';
 import { IDLE_CLOUD_ACTIVITY, type CloudActivity } from './cloudStatus';
 import { commitTransaction } from './commit';
-import { listReminders, reconcileReminders } from './reminderSchedule';
+import { haveRemindersChanged, reconcileReminders } from './reminderSchedule';
 import { updateState, type Runtime, type RuntimeCore, type Workers } from './runtime';
 
 /** Time cannot fix these, so they get no retry timer. */
@@ -81,9 +81,7 @@ function handleStateChange(workers: Workers, state: AppState, previous: AppState
   if (settings.isHealthSyncEnabled && records.logsByDay !== previous.records.logsByDay) {
     workers.health.scheduleRun();
   }
-  if (JSON.stringify(listReminders(state)) !== JSON.stringify(listReminders(previous))) {
-    void workers.reminders.runNow();
-  }
+  if (haveRemindersChanged(state, previous)) void workers.reminders.runNow();
 }
 
 /** Runs each worker now, and then whenever it may have work. */

@@ -59,7 +59,8 @@ async function openMigratedConnection(
     await applyMigrations(connection, name);
     return connection;
   } catch (error) {
-    await connection.closeAsync();
+    // Closing a damaged file can fail too, and must not hide `error`.
+    await connection.closeAsync().catch(() => undefined);
     throw error;
   }
 }

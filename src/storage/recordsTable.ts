@@ -71,6 +71,7 @@ export async function readAllEnvelopes(
       `SELECT ${ENVELOPE_COLUMNS} FROM records WHERE (kind, id) > (?, ?) ORDER BY kind, id LIMIT ?`,
       [last?.kind ?? '', last?.id ?? '', BATCH_SIZE],
     );
+    if (rows.length === 0) throw new Error(`Read ${envelopes.length} of ${totalCount} records`);
     envelopes.push(...rows.map(parseEnvelopeRow));
     onProgress(envelopes.length / totalCount);
   }

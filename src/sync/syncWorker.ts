@@ -5,7 +5,7 @@ import type { Services } from '../services/services';
 
 /** Long enough for a commit to render before its outside work starts. */
 export const SYNC_DELAY_MS = 500;
-export const FIRST_RETRY_DELAY_MS = 5_000;
+const FIRST_RETRY_DELAY_MS = 5_000;
 export const MAX_RETRY_DELAY_MS = 15 * millisecondsInMinute;
 
 export type RunOutcome =
@@ -28,7 +28,10 @@ export interface SyncWorker {
 }
 
 /** A rejection of `task` counts as `shouldRetry`. No timer is pending in the background. */
-export function createSyncWorker({ clock, events }: Services, task: Task<RunOutcome>): SyncWorker {
+export function createSyncWorker(
+  { clock, events }: Pick<Services, 'clock' | 'events'>,
+  task: Task<RunOutcome>,
+): SyncWorker {
   const mutex = new Mutex();
   let abortController = new AbortController();
   let queuedRun: Promise<void> | null = null;

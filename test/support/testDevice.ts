@@ -8,6 +8,7 @@ import {
   createFakeSubscription,
   createFakeSubscriptionState,
 } from '../../dev/fakes/fakeSubscription';
+import { compareLogs } from '../../src/domain/logs';
 import type { PlanChoice } from '../../src/domain/plans';
 import type { QuizAnswers } from '../../src/domain/profile';
 import { getLocalDay } from '../../src/domain/time';
@@ -94,7 +95,8 @@ export async function createTestDevice(options: TestDeviceOptions = {}) {
     },
     getState: () => runtime.state.getState(),
     getQuit: () => requireQuit(runtime.state.getState()),
-    listLogs: () => [...runtime.state.getState().records.logsByDay.values()].flat(),
+    listLogs: () =>
+      [...runtime.state.getState().records.logsByDay.values()].flat().sort(compareLogs),
     setForeground,
     /** Completes onboarding. The default is a steady taper from 3 cans that starts today. */
     async startQuit(choice: Partial<PlanChoice> = {}, answers: Partial<QuizAnswers> = {}) {

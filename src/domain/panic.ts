@@ -22,6 +22,7 @@ export interface PanicSession {
   /** Becomes the id of the craving event, so that answering twice saves one event. */
   id: string;
   startedAt: Instant;
+  /** 0 once the user has ended the countdown early. */
   endsAt: Instant;
   /** In the order shown. The last one is on screen. */
   moveIds: string[];

@@ -4,6 +4,7 @@ import { DrinkSchema } from './drinks';
 import { InstantSchema, TimeOfDaySchema } from './time';
 
 export const DEFAULT_HALF_LIFE_HOURS = 5;
+export const HALF_LIFE_RANGE = { min: 3, max: 8 };
 export const MAX_CANS_PER_DAY = 20;
 export const MAX_DAY_END_HOUR = 12;
 export const SLEEP_HOURS_RANGE = { min: 3, max: 12 };
@@ -38,8 +39,8 @@ export const WreckedMorningsSchema = v.pipe(
 );
 export const HalfLifeSchema = v.pipe(
   v.number(),
-  v.minValue(3, HALF_LIFE_MESSAGE),
-  v.maxValue(8, HALF_LIFE_MESSAGE),
+  v.minValue(HALF_LIFE_RANGE.min, HALF_LIFE_MESSAGE),
+  v.maxValue(HALF_LIFE_RANGE.max, HALF_LIFE_MESSAGE),
 );
 export const CurrencySchema = v.pipe(
   v.string(),

@@ -76,3 +76,10 @@ export function computeProgress(
     tailCleanDayCount,
   };
 }
+
+/** Undefined before Day 1 and after today. */
+export function findDayRecord(progress: Progress, day: Day): DayRecord | undefined {
+  return day === progress.today.day
+    ? progress.today
+    : sliceClosedDays(progress.closedDays, day, 1)[0];
+}

@@ -3,7 +3,7 @@ import { resolveLogDraft, type LogDraft } from '../domain/logDraft';
 import { createLog, createLogTime, type CanLog } from '../domain/logs';
 import type { Result } from '../domain/result';
 import { commitChanges } from './commit';
-import { requireQuit, type Runtime } from './runtime';
+import { refreshState, requireQuit, type Runtime } from './runtime';
 
 /** Also undoes a delete, since the new stamp is later than the tombstone's. */
 export function saveLog(runtime: Runtime, log: CanLog): Promise<void> {
@@ -15,9 +15,10 @@ export function deleteLog(runtime: Runtime, logId: string): Promise<void> {
 }
 
 export async function saveLogDraft(runtime: Runtime, draft: LogDraft): Promise<Result<CanLog>> {
-  const { clock } = runtime.services;
-  const { profile } = requireQuit(runtime.state.getState());
-  const result = resolveLogDraft(draft, clock.getNow(), clock, profile.dayEndHour);
+  // The form validates against `state.now`, so refreshing it also shows the user any refusal.
+  refreshState(runtime);
+  const { profile, now, zone } = requireQuit(runtime.state.getState());
+  const result = resolveLogDraft(draft, now, zone, profile.dayEndHour);
   if (result.ok) await saveLog(runtime, result.value);
   return result;
 }

@@ -6,8 +6,9 @@ import { commitChanges, commitPrivateSettings } from './commit';
 import { requireQuit, type Runtime } from './runtime';
 
 export function updateProfile(runtime: Runtime, values: Partial<Profile>): Promise<void> {
-  const { profile } = requireQuit(runtime.state.getState());
-  return commitChanges(runtime, { edits: [createPutEdit('profile', { ...profile, ...values })] });
+  return commitChanges(runtime, (state) => ({
+    edits: [createPutEdit('profile', { ...requireQuit(state).profile, ...values })],
+  }));
 }
 
 export function updateQuizAnswers(
@@ -38,12 +39,12 @@ export function keepQuit(runtime: Runtime, profileId: string): Promise<void> {
   return commitChanges(runtime, { edits });
 }
 
-export function saveCustomDrink(runtime: Runtime, drink: Drink): Promise<void> {
-  const profile = runtime.state.getState().quit?.profile;
-  const edits = [createPutEdit('drink', drink)];
-  if (profile?.usualDrink.id === drink.id) {
-    edits.push(createPutEdit('profile', { ...profile, usualDrink: drink }));
-  }
+/** `isUsual` also makes `drink` the usual drink, in the same transaction. */
+export function saveCustomDrink(runtime: Runtime, drink: Drink, isUsual = false): Promise<void> {
+  const { records, quit } = runtime.state.getState();
+  // Spreading the stored drink keeps any fields that a newer version of the app added.
+  const edits = [createPutEdit('drink', { ...records.drink.get(drink.id), ...drink })];
+  if (quit && isUsual) edits.push(createPutEdit('profile', { ...quit.profile, usualDrink: drink }));
   return commitChanges(runtime, { edits });
 }
 

@@ -1,5 +1,7 @@
+import { MILESTONES } from '../content/milestones';
 import type { Day } from '../domain/days';
 import { createPutEdit } from '../domain/envelope';
+import { listReachedMilestones } from '../domain/milestones';
 import { createSlip } from '../domain/rollCall';
 import { commitChanges } from './commit';
 import { requireQuit, type Runtime } from './runtime';
@@ -13,12 +15,12 @@ export function answerRollCall(runtime: Runtime, slipDays: readonly Day[]): Prom
   });
 }
 
-export function markMilestonesCelebrated(
-  runtime: Runtime,
-  milestoneIds: readonly string[],
-): Promise<void> {
-  const earlierIds = runtime.state.getState().settings.celebratedMilestoneIds;
-  const celebratedMilestoneIds = [...new Set([...earlierIds, ...milestoneIds])];
+export function markMilestonesCelebrated(runtime: Runtime): Promise<void> {
+  const state = runtime.state.getState();
+  const reachedIds = listReachedMilestones(MILESTONES, requireQuit(state)).map(({ id }) => id);
+  const celebratedMilestoneIds = [
+    ...new Set([...state.settings.celebratedMilestoneIds, ...reachedIds]),
+  ];
   return commitChanges(runtime, { settings: { celebratedMilestoneIds } });
 }
 

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { describeCrash } from '../../content/outlookText';
+import { isCountedAsCan } from '../../domain/dayRecords';
+import type { LogPreview } from '../../domain/logPreview';
+import type { CanLog } from '../../domain/logs';
+import type { Quit } from '../../domain/quit';
+import { Text } from '../../ui/Text';
+import { useFormatter } from '../hooks/useRuntime';
+
+interface LogVerdictProps {
+  quit: Quit;
+  log: CanLog;
+  preview: LogPreview;
+}
+
+/** What saving the log does to its day, the crash and tonight's sleep. */
+export function LogVerdict({ quit, log, preview }: LogVerdictProps): ReactNode {
+  const formatter = useFormatter();
+  const { outlook, breaksDay } = preview;
+  const record = isCountedAsCan(log, quit.progress.rules) ? preview.dayRecord : undefined;
+
+  function describeDay(): string {
+    if (!record) return 'Counts as caffeine, not against your target.';
+    const dayName =
+      record.day === quit.progress.today.day
+        ? 'the day'
+        : formatter.formatDay(record.day, 'weekday');
+    const tally = `${formatter.formatCans(record.cans)} against ${formatter.formatNumber(record.targetCans)}`;
+    if (breaksDay) return `This breaks ${dayName}: ${tally}.`;
+    return record.isClean
+      ? `This keeps ${dayName} clean: ${tally}.`
+      : `Already over target: ${tally}.`;
+  }
+
+  return (
+    <View>
+      <Text variant="strong" color={record?.isClean === false ? 'danger' : 'text'}>
+        {describeDay()}
+      </Text>
+      <Text variant="caption" color="muted">
+        {describeCrash(outlook.crash, formatter)}{' '}
+        <Text variant="caption" color="sleep">
+          {formatter.formatMg(outlook.sleep.bedtimeMg)} at bedtime.
+        </Text>
+      </Text>
+    </View>
+  );
+}

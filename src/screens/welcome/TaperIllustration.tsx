@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { useColors } from '../../ui/theme';
+
+const VIEW_BOX = { width: 360, height: 200 };
+const CANS_PER_COLUMN = [3, 3, 2, 2, 1, 1];
+const CAN_PITCH = { x: 44, y: 62 };
+const GROUND_Y = 194;
+const CAN_PATH = 'M7 0h20v3l7 7v42l-4 6H4l-4-6V10l7-7Z';
+const BOLT_PATH = 'M20 16 9 34h7l-2 13 11-19h-7Z';
+const STEP_PATH = `M0 2H86V64H174V126H262V${GROUND_Y}H350`;
+
+/** Stacks of cans that step down to none. */
+export function TaperIllustration(): ReactNode {
+  const colors = useColors();
+  const positions = CANS_PER_COLUMN.flatMap((canCount, columnIndex) =>
+    Array.from(
+      { length: canCount },
+      (_, rowIndex) =>
+        `${columnIndex * CAN_PITCH.x} ${GROUND_Y + 3 - (rowIndex + 1) * CAN_PITCH.y}`,
+    ),
+  );
+  return (
+    <View aria-hidden style={styles.frame}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}>
+        {positions.map((position) => (
+          <G key={position} transform={`translate(${position})`}>
+            <Path d={CAN_PATH} fill={colors.action} />
+            <Path d={BOLT_PATH} fill={colors.onAction} />
+          </G>
+        ))}
+        <Path d={STEP_PATH} fill="none" stroke={colors.text} strokeWidth={2.5} />
+        <Circle cx={352} cy={GROUND_Y} r={6} fill={colors.clean} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { width: '100%', maxWidth: 440, aspectRatio: VIEW_BOX.width / VIEW_BOX.height },
+});

@@ -1,0 +1,95 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { CONTENT_WIDTH, ScrollArea } from './Screen';
+import { Row } from './Stack';
+import { Heading } from './Text';
+import { RADIUS, SPACING, useColors } from './theme';
+import { useIsWide } from './useIsWide';
+import { useIsMotionReduced } from './useIsMotionReduced';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** Keeps the full height, so that content which changes does not move the sheet's top. */
+  isTall?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet in a narrow window, and a centered dialog in a wide one. */
+export function Sheet({ title, onClose, isTall = false, footer, children }: SheetProps): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const frame = {
+    backgroundColor: colors.background,
+    borderColor: colors.line,
+    marginTop: insets.top + SPACING.md,
+    ...(isWide ? { marginBottom: insets.bottom + SPACING.md } : { paddingBottom: insets.bottom }),
+  };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, isWide && styles.centered, { backgroundColor: colors.scrim }]}
+    >
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, isWide && styles.dialog, isTall && styles.tall, frame]}
+      >
+        <Row isSpread style={styles.header}>
+          <Heading variant="title">{title}</Heading>
+          <IconButton label="Close" icon={X} onPress={onClose} />
+        </Row>
+        <ScrollArea>{children}</ScrollArea>
+        {footer !== undefined && (
+          <View style={[styles.footer, { borderColor: colors.line }]}>{footer}</View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A sheet that a component shows by rendering it, with no route of its own. */
+export function ModalSheet(props: SheetProps): ReactNode {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      animationType={useIsMotionReduced() ? 'none' : 'fade'}
+      onRequestClose={props.onClose}
+    >
+      <Sheet {...props} />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  centered: { justifyContent: 'center' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: CONTENT_WIDTH.narrow,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderTopWidth: 1,
+    overflow: 'hidden',
+  },
+  dialog: { maxHeight: 940, borderRadius: RADIUS.sheet, borderWidth: 1 },
+  tall: { flexGrow: 1 },
+  header: { paddingTop: SPACING.md, paddingStart: SPACING.lg, paddingEnd: SPACING.sm },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderTopWidth: 1,
+  },
+});

@@ -11,10 +11,11 @@ export const SAFETY_MODEL: ModelDefinition<TrainedLabel> = {
   weightsPath: 'src/coach/safety/weights.generated.json',
   extractFeatures: extractSafetyFeatures,
   settings: {
-    epochCount: 12,
+    epochCount: 30,
     learningRate: 0.2,
+    // Dropout also drops the intercept, which makes unfamiliar words look urgent.
     dropoutRate: 0,
     minFeatureCount: 2,
-    maxWeightCount: 22000,
+    maxWeightCount: 23000,
   },
 };

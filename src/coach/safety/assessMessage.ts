@@ -20,9 +20,9 @@ const MAX_CLAUSE_LENGTH = 14;
 /** The model is trained on short messages, so a message with more tokens is read in windows. */
 const MAX_MESSAGE_LENGTH = 32;
 
-const WHOLE_MESSAGE_THRESHOLDS = { urgent: 0.65, unsure: 0.07, caution: 0.35 };
+const WHOLE_MESSAGE_THRESHOLDS = { urgent: 0.75, unsure: 0.03, caution: 0.25 };
 /** Every part of a message is another chance of a false alarm, so a part must score higher. */
-const PART_THRESHOLDS = { urgent: 0.85, unsure: 0.35, caution: 0.6 };
+const PART_THRESHOLDS = { urgent: 0.9, unsure: 0.35, caution: 0.6 };
 
 /** Combines the rules with `model`. Either can raise an alarm, and neither can cancel one. */
 export function assessMessage(model: LinearModel<TrainedLabel>, text: string): SafetyAssessment {

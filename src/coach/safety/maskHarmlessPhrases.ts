@@ -23,7 +23,7 @@ const FIGURES_OF_SPEECH = [
   /\b((root|ginger) beer|pints? of (water|milk|squash)|med (school|student))\b/,
   /\b(top(ping)? myself up|burn(ing|ed)? myself out|myself in the foot|my life back)\b/,
   /\b(live|living|life|go on) without (my |a )?(caffeine|cans?|monsters?|red bull|energy)\b/,
-  /\b(half life|for a living|cost of living|living room)\b/,
+  /\b(cut(ting)? the tail|half life|for a living|cost of living|living room)\b/,
 ];
 
 const SYMPTOM =

@@ -52,12 +52,12 @@ function createFixedValueGroup(prefix: string, names: string[], value: number): 
 export function extractPassageFeatures({ tokens, concepts }: Passage): FeatureVector {
   const stems = tokens.map(stemmer);
   const conceptNames = [...concepts].sort();
-  const wordNorm = Math.sqrt(Math.min(1, tokens.length / FULL_SCALE_TOKEN_COUNT));
+  const lengthFactor = Math.sqrt(Math.min(1, tokens.length / FULL_SCALE_TOKEN_COUNT));
   return buildFeatureVector([
     { prefix: 'I', names: ['intercept'], norm: 1 },
-    { prefix: 'W', names: stems, norm: wordNorm },
-    { prefix: 'B', names: listBigrams(stems), norm: wordNorm },
-    { prefix: 'N', names: listCharacterNgrams(tokens), norm: 1.4 * wordNorm },
+    { prefix: 'W', names: stems, norm: 1.5 * lengthFactor },
+    { prefix: 'B', names: listBigrams(stems), norm: 2 * lengthFactor },
+    { prefix: 'N', names: listCharacterNgrams(tokens), norm: 1.8 * lengthFactor },
     createFixedValueGroup('C', conceptNames, 0.5),
     createFixedValueGroup('P', listPairs(conceptNames), 0.3),
     createFixedValueGroup('G', listConceptCounts(conceptNames), 0.5),

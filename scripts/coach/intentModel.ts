@@ -8,10 +8,10 @@ export const INTENT_MODEL: ModelDefinition<Intent> = {
   weightsPath: 'src/coach/intent/weights.generated.json',
   extractFeatures: extractIntentFeatures,
   settings: {
-    epochCount: 30,
-    learningRate: 0.3,
-    dropoutRate: 0.4,
+    epochCount: 50,
+    learningRate: 1.5,
+    dropoutRate: 0.6,
     minFeatureCount: 2,
-    maxWeightCount: 70000,
+    maxWeightCount: 47000,
   },
 };

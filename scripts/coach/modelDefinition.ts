@@ -8,7 +8,7 @@ export interface TrainingSettings {
   dropoutRate: number;
   /** A feature that occurs in fewer examples is ignored. */
   minFeatureCount: number;
-  /** How many of the largest weights are kept. Each adds about 4 bytes to the file. */
+  /** How many of the largest weights are kept. Each adds 4 to 8 bytes to the file. */
   maxWeightCount: number;
 }
 

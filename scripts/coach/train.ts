@@ -1,12 +1,14 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { readExamples } from './examples';
+import { INTENT_MODEL } from './intentModel';
 import type { ModelDefinition } from './modelDefinition';
+import { SAFETY_MODEL } from './safetyModel';
 import { trainModel } from './trainModel';
 
-const DEFINITION_LOADERS = new Map<string, () => Promise<ModelDefinition>>([
-  ['intents', async () => (await import('./intentModel')).INTENT_MODEL],
-  ['safety', async () => (await import('./safetyModel')).SAFETY_MODEL],
+const MODELS = new Map<string, ModelDefinition>([
+  ['intents', INTENT_MODEL],
+  ['safety', SAFETY_MODEL],
 ]);
 
 function generateWeights(definition: ModelDefinition): string {
@@ -32,20 +34,14 @@ function checkWeights(definition: ModelDefinition): void {
   }
 }
 
-async function runCommand(): Promise<void> {
-  const { values, positionals } = parseArgs({
-    options: { check: { type: 'boolean' } },
-    allowPositionals: true,
-  });
-  const modelNames = positionals.length > 0 ? positionals : [...DEFINITION_LOADERS.keys()];
-  for (const modelName of modelNames) {
-    const loadDefinition = DEFINITION_LOADERS.get(modelName);
-    if (!loadDefinition)
-      throw new Error(`Unknown model "${modelName}", expected intents or safety`);
-    const definition = await loadDefinition();
-    if (values.check) checkWeights(definition);
-    else writeWeights(definition);
-  }
+const { values, positionals } = parseArgs({
+  options: { check: { type: 'boolean' } },
+  allowPositionals: true,
+});
+const modelNames = positionals.length > 0 ? positionals : [...MODELS.keys()];
+for (const modelName of modelNames) {
+  const definition = MODELS.get(modelName);
+  if (!definition) throw new Error(`Unknown model "${modelName}", expected intents or safety`);
+  if (values.check) checkWeights(definition);
+  else writeWeights(definition);
 }
-
-void runCommand();

@@ -1,7 +1,3 @@
-import { stemmer } from 'stemmer';
-import { createConceptMatcher, type ConceptList } from './concepts';
-import { tokenizeText } from './tokenizeText';
-
 /** A sparse vector: feature name to value. */
 export type FeatureVector = ReadonlyMap<string, number>;
 export type FeatureExtractor = (text: string) => FeatureVector;
@@ -42,21 +38,4 @@ export function listCharacterNgrams(tokens: readonly string[]): string[] {
     }
   }
   return ngrams;
-}
-
-/** The default features: stems, stem bigrams, character n-grams, concepts and concept bigrams. */
-export function createFeatureExtractor(conceptList: ConceptList): FeatureExtractor {
-  const matchConcepts = createConceptMatcher(conceptList);
-  return (text) => {
-    const tokens = tokenizeText(text);
-    const stems = tokens.map(stemmer);
-    const concepts = matchConcepts(tokens);
-    return buildFeatureVector([
-      { prefix: 'W', names: stems, norm: 1 },
-      { prefix: 'B', names: listBigrams(stems), norm: 1 },
-      { prefix: 'N', names: listCharacterNgrams(tokens), norm: 1.4 },
-      { prefix: 'C', names: concepts, norm: 1 },
-      { prefix: 'P', names: listBigrams(concepts), norm: 0.5 },
-    ]);
-  };
 }

@@ -1,5 +1,6 @@
 import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
+import { getLaunchOptions } from '../../test/browser/support/chromium';
 
 const YELLOW = '#FFD23F';
 const DARK = '#11130F';
@@ -24,7 +25,7 @@ const ICONS: IconSpec[] = [
 
 async function renderIcons(): Promise<void> {
   const logo = readFileSync('assets/logo.svg', 'utf8');
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(getLaunchOptions());
   for (const { fileName, sizePx, logoScale, color, background = 'transparent' } of ICONS) {
     const page = await browser.newPage({ viewport: { width: sizePx, height: sizePx } });
     await page.setContent(`

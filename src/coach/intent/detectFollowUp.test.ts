@@ -52,6 +52,7 @@ test.each([
   'its not working',
   'thanks but that didnt help',
   'nope no luck',
+  'not helpful',
   'what else you got',
   'tried it, did nothing',
 ])('"%s" is didnt-work', (text) => {
@@ -81,7 +82,7 @@ test.each([
   'thanks for nothing',
   'advil didnt work',
   'i did it',
-  'i did it!!',
+  'ok im done',
 ])('"%s" is not a follow-up', (text) => {
   expect(detectFollowUp(text)).toBeNull();
 });

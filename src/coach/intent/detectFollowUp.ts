@@ -17,7 +17,7 @@ const YES_PHRASES = [
   'sure( thing)?|for sure|of course|ofc|absolutely|definitely|totally|correct|true|agreed',
   'affirmative|(roger|copy)( that)?|understood|got it|gotcha|noted|will do|on it',
   '(that )?(sounds good|makes sense)|fair( enough)?|go (on|ahead)( then)?|(lets )?do it',
-  'i (am|do|will|did|have|guess|think|suppose)|(ill|i will) (try|do)( it| that)?',
+  'i (am(?! done)|do|will|did|have|guess|think|suppose)|(ill|i will) (try|do)( it| that)?',
 ];
 
 const NO_PHRASES = [
@@ -36,7 +36,7 @@ const WHY_PHRASES = [
 ];
 
 const DIDNT_WORK_PHRASES = [
-  '((that|it|this|your advice) )?(still )?((did|does|do|is|has|will) )?(still )?not (even )?(work|help)(ed|ing|in)?( me)?( for me| at all| much| either| one bit)?',
+  '((that|it|this|your advice) )?(still )?((did|does|do|is|has|will) )?(still )?not (even )?(work|help)(ed|ing|in|ful)?( me)?( for me| at all| much| either| one bit)?',
   '((that|it|this) )?(did nothing|did not do (anything|much|a thing|shit)|(made )?no difference)',
   '(i (have )?)?(already (tried|did)( that| it)?|tried( that| it)?|(did|done) that)( already)?',
   'no (luck|change|good|help|use|effect|better|dice|joy)|(it is )?still (the same|nothing|no better)',

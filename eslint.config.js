@@ -23,6 +23,11 @@ module.exports = defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       '@typescript-eslint/no-explicit-any': 'error',
+      // React Navigation is typed by extending its global interface.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       'no-restricted-imports': [
         'error',
         { name: 'date-fns', message: 'Import date-fns/NAME: the barrel adds 0.26 MB.' },

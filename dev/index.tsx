@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../src/App';
 import { makeHiddenScreensInert } from './browser/inertScreens';
 import { acquireTabLock } from './browser/tabLock';
@@ -34,6 +35,8 @@ async function startPreview(): Promise<ReactNode> {
     : createPreview(await loadPreviewState());
   // Without its query, a reload keeps the data.
   history.replaceState(null, '', location.pathname);
+  // Hides inactive tabs, which is the default only on phones.
+  enableScreens();
   makeHiddenScreensInert();
   return (
     <>

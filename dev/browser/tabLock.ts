@@ -1,14 +1,16 @@
-/** A reload can start before the previous page has released the lock. */
-const LOCK_TIMEOUT_MS = 1500;
+const LOCK_NAME = 'database';
 
-/** Holds a lock for the life of the page, since only one tab can open the database files. */
+/**
+ * Holds a lock for the life of the page, since only one tab can open the database files. When
+ * another tab has the lock, this resolves to false and reloads the page once that tab releases it.
+ */
 export function acquireTabLock(): Promise<boolean> {
   return new Promise((resolve) => {
-    navigator.locks
-      .request('database', { signal: AbortSignal.timeout(LOCK_TIMEOUT_MS) }, () => {
-        resolve(true);
-        return new Promise(() => undefined);
-      })
-      .catch(() => resolve(false));
+    void navigator.locks.request(LOCK_NAME, { ifAvailable: true }, (lock) => {
+      resolve(lock !== null);
+      return lock
+        ? new Promise(() => undefined)
+        : navigator.locks.request(LOCK_NAME, () => location.reload());
+    });
   });
 }

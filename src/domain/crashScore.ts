@@ -1,7 +1,8 @@
-import { daysInWeek, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { daysInWeek, millisecondsInMinute } from 'date-fns/constants';
 import { computeLoad } from './caffeine';
 import { DEFAULT_HALF_LIFE_HOURS, type QuizAnswers } from './profile';
 import { createTimeOfDay, wrapTimeOfDay, type TimeOfDay } from './time';
+import { listUsualCans } from './usualDay';
 
 export interface CrashScore {
   score: number;
@@ -13,8 +14,6 @@ export interface CrashScore {
 }
 
 const DAYS_PER_YEAR = 365;
-const CAN_INTERVAL_MS = 2 * millisecondsInHour;
-const MAX_DRINKING_SPAN_MS = 12 * millisecondsInHour;
 
 /** Returns null when the formula lands outside 21:00 to 03:00, where it is not credible. */
 export function suggestBedtime(lastCanTime: TimeOfDay, sleepHours: number): TimeOfDay | null {
@@ -23,12 +22,10 @@ export function suggestBedtime(lastCanTime: TimeOfDay, sleepHours: number): Time
 }
 
 function estimateBedtimeMg(answers: QuizAnswers): number {
-  const doseCount = Math.ceil(answers.baselineCans);
-  const intervalMs = Math.min(CAN_INTERVAL_MS, MAX_DRINKING_SPAN_MS / Math.max(1, doseCount - 1));
-  // Index 0 is the last can, at instant 0. A half can gets the highest index, the earliest time.
-  const doses = Array.from({ length: doseCount }, (_, index) => ({
-    loggedAt: -index * intervalMs,
-    caffeineMg: Math.min(1, answers.baselineCans - index) * answers.usualDrink.caffeineMg,
+  // The last can is at instant 0.
+  const doses = listUsualCans(answers.baselineCans).map(({ count, minutesBeforeLast }) => ({
+    loggedAt: -minutesBeforeLast * millisecondsInMinute,
+    caffeineMg: count * answers.usualDrink.caffeineMg,
   }));
   const bedtimeAt = wrapTimeOfDay(answers.bedtime - answers.lastCanTime) * millisecondsInMinute;
   return computeLoad(doses, bedtimeAt, DEFAULT_HALF_LIFE_HOURS);

@@ -48,6 +48,11 @@ export interface Formatter {
   formatDay(day: Day, style: DayStyle): string;
 }
 
+/** Rounds to a tenth with a downward bias, as labels do: 250 ml is 8.4, and 473 ml is 16. */
+function convertToFluidOunces(volumeMl: number): number {
+  return Math.floor((volumeMl / ML_PER_FLUID_OUNCE) * 10 + 0.25) / 10;
+}
+
 /** Constructing an `Intl` formatter takes milliseconds on Hermes, so each is built once. */
 function memoizeByKey<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
   const cache = new Map<Key, Value>();
@@ -102,7 +107,7 @@ export function createFormatter(locale: DeviceLocale, zone: TimeZone): Formatter
     },
     formatVolume: (volumeMl) =>
       locale.usesFluidOunces
-        ? `${numberFormat.format(Number((volumeMl / ML_PER_FLUID_OUNCE).toFixed(1)))} fl oz`
+        ? `${numberFormat.format(convertToFluidOunces(volumeMl))} fl oz`
         : `${numberFormat.format(volumeMl)} ml`,
     formatTime: (instant) => formatTimeOfDay(getTimeOfDay(instant, zone)),
     formatDay: (day, style) => getDayFormat(style).format(Date.parse(day)),

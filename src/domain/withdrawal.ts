@@ -8,9 +8,11 @@ import {
   findNextOccurrence,
   getLocalDay,
   resolveInstant,
+  wrapTimeOfDay,
   type Instant,
   type TimeZone,
 } from './time';
+import { listUsualCans } from './usualDay';
 
 /** Hours after the last dose, from Juliano and Griffiths 2004. The windows overlap. */
 export const WITHDRAWAL_WINDOWS = {
@@ -29,7 +31,7 @@ export interface Withdrawal {
   lastDose: CanLog | null;
 }
 
-type Habit = Pick<Profile, 'lastCanTime' | 'dayEndHour'>;
+type Habit = Pick<Profile, 'baselineCans' | 'lastCanTime' | 'dayEndHour'>;
 
 export function isSignificantDose(log: CanLog): boolean {
   return log.caffeineMg >= SIGNIFICANT_DOSE_MG;
@@ -48,7 +50,12 @@ export function estimateLastDoseAt(
 ): Instant {
   const dayStart = resolveInstant(stopDate, createTimeOfDay(habit.dayEndHour), zone);
   const stopAt = Math.max(dayStart, decidedAt);
-  return findNextOccurrence(habit.lastCanTime, stopAt - millisecondsInDay, zone);
+  const usualTimes = listUsualCans(Math.max(1, habit.baselineCans)).map(({ minutesBeforeLast }) =>
+    wrapTimeOfDay(habit.lastCanTime - Math.round(minutesBeforeLast)),
+  );
+  return Math.max(
+    ...usualTimes.map((time) => findNextOccurrence(time, stopAt - millisecondsInDay, zone)),
+  );
 }
 
 function getStage(elapsedHours: number): WithdrawalStage {

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { Line, Path } from 'react-native-svg';
 import { AXIS_HEIGHT, Chart, ChartLabel, createLinePath, createScale } from './Chart';
 import { useColors, type ColorRole } from './theme';
+import { useIsWide } from './useIsWide';
 
-const CHART_HEIGHT = 150;
+const CHART_HEIGHTS = { narrow: 150, wide: 220 };
 const LEGEND_HEIGHT = 20;
 const MIN_BAR_HEIGHT = 5;
-const MAX_BAR_WIDTH = 28;
+const MAX_BAR_WIDTH = 64;
 
 export interface BarSlot {
   /** Null leaves the slot without a bar. */
@@ -28,7 +29,8 @@ interface BarChartProps {
 export function BarChart(props: BarChartProps): ReactNode {
   const { slots } = props;
   const colors = useColors();
-  const baseline = CHART_HEIGHT - AXIS_HEIGHT;
+  const height = CHART_HEIGHTS[useIsWide() ? 'wide' : 'narrow'];
+  const baseline = height - AXIS_HEIGHT;
   const maxValue = Math.max(1, ...slots.map(({ bar, limit }) => Math.max(bar?.value ?? 0, limit)));
   const scaleY = createScale([0, maxValue], [baseline, LEGEND_HEIGHT]);
 
@@ -48,7 +50,7 @@ export function BarChart(props: BarChartProps): ReactNode {
       [index, index + 1].map((edge) => [edge * slotWidth, scaleY(limit)] as const),
     );
     const legendY = LEGEND_HEIGHT - 7;
-    const axisY = CHART_HEIGHT - 4;
+    const axisY = height - 4;
 
     return (
       <>
@@ -57,12 +59,7 @@ export function BarChart(props: BarChartProps): ReactNode {
         {[...pathsByColor].map(([color, path]) => (
           <Path key={color} d={path} fill={colors[color]} />
         ))}
-        <Path
-          d={createLinePath(limitPoints)}
-          fill="none"
-          stroke={colors.caffeine}
-          strokeWidth={2}
-        />
+        <Path d={createLinePath(limitPoints)} fill="none" stroke={colors.curve} strokeWidth={2} />
         <ChartLabel x={0} y={legendY} text={props.formatValue(maxValue)} />
         <ChartLabel
           x={width}
@@ -78,7 +75,7 @@ export function BarChart(props: BarChartProps): ReactNode {
   }
 
   return (
-    <Chart description={props.description} height={CHART_HEIGHT}>
+    <Chart description={props.description} height={height}>
       {renderPlot}
     </Chart>
   );

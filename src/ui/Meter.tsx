@@ -31,7 +31,7 @@ interface ProgressBarProps {
   color?: ColorRole;
 }
 
-export function ProgressBar({ label, fraction, color = 'caffeine' }: ProgressBarProps): ReactNode {
+export function ProgressBar({ label, fraction, color = 'curve' }: ProgressBarProps): ReactNode {
   const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
   return (
     <Meter

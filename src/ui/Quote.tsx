@@ -9,7 +9,7 @@ interface QuoteProps {
 }
 
 /** A line from the Sergeant. */
-export function Quote({ text, accent = 'action' }: QuoteProps): ReactNode {
+export function Quote({ text, accent = 'curve' }: QuoteProps): ReactNode {
   const colors = useColors();
   return (
     <View style={[styles.quote, { borderColor: colors[accent] }]}>

@@ -46,7 +46,7 @@ export function Sheet({ title, onClose, isTall = false, footer, children }: Shee
           <Heading variant="title">{title}</Heading>
           <IconButton label="Close" icon={X} onPress={onClose} />
         </Row>
-        <ScrollArea>{children}</ScrollArea>
+        <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
         {footer !== undefined && (
           <View style={[styles.footer, { borderColor: colors.line }]}>{footer}</View>
         )}
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   dialog: { maxHeight: 940, borderRadius: RADIUS.sheet, borderWidth: 1 },
+  content: { gap: SPACING.md, paddingTop: SPACING.sm },
   tall: { flexGrow: 1 },
   header: { paddingTop: SPACING.md, paddingStart: SPACING.lg, paddingEnd: SPACING.sm },
   footer: {

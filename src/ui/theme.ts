@@ -12,6 +12,8 @@ const DARK_COLORS = {
   action: '#FFD23F',
   onAction: '#11130F',
   caffeine: '#FFD23F',
+  /** Caffeine as a line or a bar, which needs less contrast than text. */
+  curve: '#FFD23F',
   danger: '#FF6B57',
   onDanger: '#11130F',
   clean: '#9BD66B',
@@ -34,6 +36,7 @@ const LIGHT_COLORS: Colors = {
   action: '#FFD23F',
   onAction: '#11130F',
   caffeine: '#7D5E00',
+  curve: '#B88400',
   danger: '#B82C19',
   onDanger: '#FFFFFF',
   clean: '#2F6B12',

@@ -54,7 +54,7 @@ export const MessageBubble = memo(function MessageBubble({
     );
   }
 
-  const borderColor = isUrgent ? colors.danger : colors.action;
+  const borderColor = isUrgent ? colors.danger : colors.curve;
   return (
     <Stack
       role="article"

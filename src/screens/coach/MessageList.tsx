@@ -66,7 +66,7 @@ export function MessageList({ messages, onOption }: MessageListProps): ReactNode
           <MessageBubble key={message.id} message={message} />
         ))}
       </LiveRegion>
-      {isReplying ? (
+      {isReplying && lastMessage?.role === 'user' ? (
         <Text color="muted">The Sergeant is thinking…</Text>
       ) : (
         <Row isWrapping>

@@ -41,7 +41,7 @@ export function WithdrawalCard({ withdrawal }: { withdrawal: Withdrawal }): Reac
             <Stack key={stage} gap="xs" isFlexible>
               <ProgressBar
                 label={`${label} window`}
-                color={isCurrent ? 'caffeine' : 'muted'}
+                color={isCurrent ? 'curve' : 'muted'}
                 fraction={(elapsedHours - startHour) / (endHour - startHour)}
               />
               <Text variant="caption" color={isCurrent ? 'caffeine' : 'muted'}>

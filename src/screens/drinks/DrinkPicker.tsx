@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { describeDrink } from '../../content/labels';
 import type { Drink } from '../../domain/drinks';
 import { ChoiceRow } from '../../ui/ChoiceRow';
@@ -8,6 +8,7 @@ import { Message } from '../../ui/Message';
 import { Row, Stack } from '../../ui/Stack';
 import { TextButton } from '../../ui/TextButton';
 import { Input } from '../../ui/TextField';
+import { SPACING } from '../../ui/theme';
 import { MgValue } from '../components/MgValue';
 import { useFormatter } from '../hooks/useRuntime';
 import { DrinkEditor } from './DrinkEditor';
@@ -94,7 +95,7 @@ export function DrinkPicker({
           ))}
         </List>
       )}
-      <Row isSpread isWrapping>
+      <Row isSpread isWrapping style={styles.links}>
         <TextButton label="Add custom" onPress={() => setEditor({ source: null })} />
         {selectedDrink && (
           <TextButton label="Correct the mg" onPress={() => setEditor({ source: selectedDrink })} />
@@ -115,3 +116,6 @@ export function DrinkPicker({
     </Stack>
   );
 }
+
+// The links' touch targets already pad them.
+const styles = StyleSheet.create({ links: { marginVertical: -SPACING.sm, rowGap: 0 } });

@@ -46,7 +46,7 @@ export function LoadChart({ quit, preview, height }: LoadChartProps): ReactNode 
   function renderPlot(width: number): ReactNode {
     const plot = createLoadPlot([...past, ...forecast, ...present], now, width, height);
     const pastPath = createCurvePath(plot, past);
-    const stroke = { fill: 'none', stroke: colors.caffeine, strokeLinejoin: 'round' } as const;
+    const stroke = { fill: 'none', stroke: colors.curve, strokeLinejoin: 'round' } as const;
     return (
       <>
         <LoadAxes plot={plot} now={now} sleep={sleep} />

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { approveCloudUpload, setCloudSyncEnabled } from '../../state/cloudActions';
-import type { CloudProblem } from '../../state/cloudStatus';
+import type { CloudDecisionReason, CloudProblem } from '../../state/cloudStatus';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Message } from '../../ui/Message';
@@ -8,10 +8,10 @@ import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useRuntime } from '../hooks/useRuntime';
-import { CLOUD_PROBLEM_TEXT } from './cloudText';
+import { CLOUD_DECISION_TEXT, CLOUD_PROBLEM_TEXT } from './cloudText';
 import { DeleteDialog } from './DeleteDialog';
 
-export function CloudDecisionCard(): ReactNode {
+export function CloudDecisionCard({ reason }: { reason: CloudDecisionReason }): ReactNode {
   const runtime = useRuntime();
   const [problem, setProblem] = useState<CloudProblem | null>(null);
   const [isDeleting, setIsDeleting] = useState(false);
@@ -23,6 +23,7 @@ export function CloudDecisionCard(): ReactNode {
 
   return (
     <Card accent="caffeine">
+      <Text>{CLOUD_DECISION_TEXT[reason]}</Text>
       <Text variant="strong">What should happen to the data on this device?</Text>
       <Button label="Keep it here only" onPress={keepLocal.run} />
       <Button

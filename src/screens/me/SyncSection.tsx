@@ -60,7 +60,7 @@ export function SyncSection(): ReactNode {
       {cloudStatus.type === 'failed' && (
         <TextButton label="Sync now" onPress={() => syncCloudNow(runtime)} />
       )}
-      {cloudStatus.type === 'needsDecision' && <CloudDecisionCard />}
+      {cloudStatus.type === 'needsDecision' && <CloudDecisionCard reason={cloudStatus.reason} />}
       {settings.invalidCloudRecordCount > 0 && (
         <Message
           tone="info"

@@ -15,7 +15,7 @@ export const CLOUD_PROBLEM_TEXT: Record<CloudProblem, string> = {
   unknown: 'iCloud reported an error.',
 };
 
-const DECISION_TEXT: Record<CloudDecisionReason, string> = {
+export const CLOUD_DECISION_TEXT: Record<CloudDecisionReason, string> = {
   accountChanged: 'Sync stopped: a different iCloud account is signed in.',
   dataDeleted: 'Sync stopped: your data was deleted from iCloud, on another device or in Settings.',
   keysReset: 'Sync stopped: your account’s encrypted iCloud data was reset.',
@@ -37,7 +37,7 @@ export function describeCloudStatus(
         : `Syncing: received ${completed}…`;
     }
     case 'needsDecision':
-      return DECISION_TEXT[status.reason];
+      return 'Stopped until you decide.';
     case 'failed':
     case 'pending': {
       const { pendingChangeCount } = status;

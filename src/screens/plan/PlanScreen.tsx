@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { getPlanName } from '../../content/labels';
 import { DAYS_TO_FINISH, type Progress } from '../../domain/progress';
 import { Button } from '../../ui/Button';
@@ -80,6 +81,7 @@ export function PlanScreen(): ReactNode {
               label="Switch plan"
               variant="secondary"
               onPress={() => runPaidAction(() => setIsSwitching(true))}
+              style={styles.switchButton}
             />
           </>
         }
@@ -88,3 +90,5 @@ export function PlanScreen(): ReactNode {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({ switchButton: { alignSelf: 'flex-start', minWidth: '55%' } });

@@ -46,7 +46,6 @@ export function SwitchPlanSheet({ onClose }: { onClose(): void }): ReactNode {
           <Text color="muted">
             Your logs and your streak stay. Past days keep the plan they had.
           </Text>
-          <HealthFlagAdvice />
           <PlanFields form={form} onChange={updateForm} />
           {form.mode === 'taper' && (
             <NumberField
@@ -76,7 +75,9 @@ export function SwitchPlanSheet({ onClose }: { onClose(): void }): ReactNode {
               choice={choice}
               today={today}
               lastDoseAt={estimateLastDoseAt(profile, choice.startDate, profile.createdAt, zone)}
-            />
+            >
+              <HealthFlagAdvice />
+            </PlanPreview>
           )}
         </>
       )}

@@ -55,5 +55,5 @@ export function TotalsGrid({ quit }: { quit: Quit }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
-  card: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
+  card: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -14,27 +14,26 @@ interface PlanPreviewProps {
   today: Day;
   /** The expected last can before a full stop. Null for someone who drinks none. */
   lastDoseAt: Instant | null;
+  /** Health advice. It goes above the step table, which can be 40 rows long. */
+  children: ReactNode;
 }
 
-export function PlanPreview({ choice, today, lastDoseAt }: PlanPreviewProps): ReactNode {
+export function PlanPreview({ choice, today, lastDoseAt, children }: PlanPreviewProps): ReactNode {
   const steps = computeSteps(choice);
   const floorDate = steps.at(-1)?.weekStart;
   return (
     <>
-      {floorDate ? (
-        <>
-          <Card>
-            <PlanDate caption="Half a can a day on" day={floorDate} today={today} />
-          </Card>
-          <StepTable steps={steps} />
-        </>
-      ) : (
-        <Card>
-          <PlanDate caption="Zero cans from" day={choice.startDate} today={today} />
-          {lastDoseAt !== null && <PeakForecast lastDoseAt={lastDoseAt} />}
-        </Card>
-      )}
+      <Card>
+        <PlanDate
+          caption={floorDate ? 'Half a can a day on' : 'Zero cans from'}
+          day={floorDate ?? choice.startDate}
+          today={today}
+        />
+        {!floorDate && lastDoseAt !== null && <PeakForecast lastDoseAt={lastDoseAt} />}
+      </Card>
+      {children}
       <Text color="muted">{DROWSY_DRIVING_WARNING}</Text>
+      {floorDate && <StepTable steps={steps} />}
     </>
   );
 }

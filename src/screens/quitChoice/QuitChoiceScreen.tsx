@@ -59,9 +59,10 @@ export function QuitChoiceScreen({ navigation, route }: RootScreenProps<'QuitCho
         earliestDay={today}
         onChange={(startDate) => updateForm({ startDate })}
       />
-      <PlanPreview choice={choice} today={today} lastDoseAt={drinksCans ? lastDoseAt : null} />
-      <Heading>Does any of this apply?</Heading>
-      <HealthFlagList flags={healthFlags} onChange={setHealthFlags} />
+      <PlanPreview choice={choice} today={today} lastDoseAt={drinksCans ? lastDoseAt : null}>
+        <Heading>Does any of this apply?</Heading>
+        <HealthFlagList flags={healthFlags} onChange={setHealthFlags} />
+      </PlanPreview>
     </Screen>
   );
 }

@@ -44,7 +44,7 @@ export function QuizScreen({ navigation }: RootScreenProps<'Quiz'>): ReactNode {
           <Meter
             segments={QUIZ_QUESTIONS.map((_, index) => ({
               weight: 1,
-              color: index <= questionIndex ? 'caffeine' : 'line',
+              color: index <= questionIndex ? 'curve' : 'line',
             }))}
           />
         </Stack>

@@ -16,7 +16,7 @@ export function CanGauge({ record: { cans, targetCans } }: { record: DayRecord }
         const size = Math.min(1, totalCans - index);
         const filledSize = Math.max(0, Math.min(1, cans - index));
         const isOver = index + filledSize > targetCans;
-        const borderColor = isOver ? colors.danger : colors.caffeine;
+        const borderColor = isOver ? colors.danger : colors.curve;
         const backgroundColor = isOver ? colors.danger : colors.action;
         return (
           <View key={index} style={[styles.can, { height: size * CAN_HEIGHT, borderColor }]}>

@@ -38,14 +38,12 @@ export function CansCard({ quit }: { quit: Quit }): ReactNode {
       <Row isWrapping>
         <Button
           label="Log my usual"
-          // With no can left, a yellow button would read as an invitation.
-          variant={cansLeft > 0 ? 'primary' : 'secondary'}
+          // When it would go over target, a yellow button would read as an invitation.
+          variant={cansLeft >= 1 ? 'primary' : 'secondary'}
           isInRow
           onPress={() => logUsual.run(1)}
         />
-        {cansLeft === 0.5 && (
-          <Button label="Log half" variant="secondary" isInRow onPress={() => logUsual.run(0.5)} />
-        )}
+        {cansLeft === 0.5 && <Button label="Log half" isInRow onPress={() => logUsual.run(0.5)} />}
         <Button
           label="Log a can"
           variant="secondary"

@@ -6,16 +6,18 @@ import { Card } from '../../ui/Card';
 import { Figure, Phrase } from '../../ui/Figure';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useIsWide } from '../../ui/useIsWide';
 import { useFormatter } from '../hooks/useRuntime';
 import { LoadChart } from '../loadChart/LoadChart';
 
 /** The chart follows the window's height, so that a short phone still shows the log buttons. */
-const CHART_HEIGHT_RATIO = 0.19;
+const CHART_HEIGHT_RATIOS = { narrow: 0.19, wide: 0.36 };
 const MIN_CHART_HEIGHT = 110;
 
 export function LoadCard({ quit }: { quit: Quit }): ReactNode {
   const formatter = useFormatter();
   const windowHeight = useWindowDimensions().height;
+  const heightRatio = CHART_HEIGHT_RATIOS[useIsWide() ? 'wide' : 'narrow'];
   const { loadMg, crash, sleep, sleepCutoff } = quit.outlook;
   const bedtimeText = `${formatter.formatMg(sleep.bedtimeMg)} at bedtime`;
 
@@ -31,7 +33,7 @@ export function LoadCard({ quit }: { quit: Quit }): ReactNode {
       </Row>
       <LoadChart
         quit={quit}
-        height={Math.max(MIN_CHART_HEIGHT, Math.round(windowHeight * CHART_HEIGHT_RATIO))}
+        height={Math.max(MIN_CHART_HEIGHT, Math.round(windowHeight * heightRatio))}
       />
       {/* One shared row, so that a log does not move the buttons below it. */}
       <Row isSpread isWrapping gap="xs">

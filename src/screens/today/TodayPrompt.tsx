@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { listQuitProfiles, type Quit } from '../../domain/quit';
 import { listRollCallDays } from '../../domain/rollCall';
 import { useAppState } from '../hooks/useRuntime';
+import { CloudDecisionCard } from '../me/CloudDecisionCard';
 import { MilestoneCard } from './MilestoneCard';
 import { QuitConflictCard } from './QuitConflictCard';
 import { RollCallCard } from './RollCallCard';
@@ -10,6 +11,10 @@ import { RollCallCard } from './RollCallCard';
 export function TodayPrompt({ quit }: { quit: Quit }): ReactNode {
   const absences = useAppState((state) => state.settings.absences);
   const lastOpenedDay = useAppState((state) => state.settings.lastOpenedDay);
+  const cloudDecisionReason = useAppState(({ cloudStatus }) =>
+    cloudStatus.type === 'needsDecision' ? cloudStatus.reason : null,
+  );
+  if (cloudDecisionReason) return <CloudDecisionCard reason={cloudDecisionReason} />;
 
   const profiles = listQuitProfiles(quit.records);
   if (profiles.length > 1) return <QuitConflictCard profiles={profiles} />;

@@ -9,7 +9,7 @@ import { useFormatter, useQuit } from '../hooks/useRuntime';
 import { TabScreen } from '../navigation/TabScreen';
 import { CansCard } from './CansCard';
 import { LoadCard } from './LoadCard';
-import { NextLesson } from './NextLesson';
+import { NextSteps } from './NextSteps';
 import { RecentLogs } from './RecentLogs';
 import { TodayHeader } from './TodayHeader';
 import { TodayPrompt } from './TodayPrompt';
@@ -26,7 +26,7 @@ export function TodayScreen(): ReactNode {
       <TodayHeader quit={quit} />
       <Quote
         text={composeTodayLine(quit, formatter)}
-        accent={quit.progress.today.isClean ? 'action' : 'danger'}
+        accent={quit.progress.today.isClean ? 'curve' : 'danger'}
       />
       <TodayPrompt quit={quit} />
       <Columns
@@ -41,7 +41,7 @@ export function TodayScreen(): ReactNode {
             <CansCard quit={quit} />
             <RecentLogs quit={quit} />
             {!isWide && withdrawalCard}
-            <NextLesson />
+            <NextSteps />
             <HelpLink />
           </>
         }

@@ -7,7 +7,7 @@ const VIEW_BOX = { width: 360, height: 200 };
 const CANS_PER_COLUMN = [3, 3, 2, 2, 1, 1];
 const CAN_PITCH = { x: 44, y: 62 };
 const GROUND_Y = 194;
-const CAN_PATH = 'M7 0h20v3l7 7v42l-4 6H4l-4-6V10l7-7Z';
+const CAN_PATH = 'M3 0h28v2.5H3ZM4 4h26l4 6v42l-4 6H4l-4-6V10Z';
 const BOLT_PATH = 'M20 16 9 34h7l-2 13 11-19h-7Z';
 const STEP_PATH = `M0 2H86V64H174V126H262V${GROUND_Y}H350`;
 

@@ -67,7 +67,7 @@ const tourLogging: Tour = async (app, visitScreen) => {
   await app.pressButton('Save drink');
   await app.pressButton('Increase count');
   await app.pressButton('Save');
-  await expect(app.getButton('Get help')).toBeVisible();
+  await expect(app.getButton('Undo')).toBeVisible();
   await visitScreen('today-over');
   await app.pressButton('Get help');
   await visitScreen('help');

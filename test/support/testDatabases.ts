@@ -30,6 +30,8 @@ export function createTestDatabases() {
     async openConnection(name: DatabaseName): Promise<SqlConnection> {
       const sqlJs = await initSqlJs();
       const database = new sqlJs.Database(Uint8Array.from(files.get(name) ?? []));
+      // In WAL mode sql.js leaks each connection's shared memory. An exclusive lock needs none.
+      database.run('PRAGMA locking_mode = EXCLUSIVE');
       return {
         async execAsync(script) {
           for (const statement of database.iterateStatements(script)) {

@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../src/App';
-import { makeHiddenScreensInert } from './browser/inertScreens';
+import { addActivationKeys, makeHiddenScreensInert } from './browser/keyboardSupport';
 import { acquireTabLock } from './browser/tabLock';
 import { DevPanel } from './panel/DevPanel';
 import { createPreview } from './preview';
@@ -38,6 +38,9 @@ async function startPreview(): Promise<ReactNode> {
   // Hides inactive tabs, which is the default only on phones.
   enableScreens();
   makeHiddenScreensInert();
+  addActivationKeys();
+  // A phone has the coach in its bundle. A browser must fetch it before it can go offline.
+  void import('../src/coach/coach');
   return (
     <>
       <DevPanel preview={preview} />

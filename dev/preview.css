@@ -11,6 +11,16 @@ textarea {
   field-sizing: content;
 }
 
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
+
+/* A modal is rendered outside the root, and must clear the dev panel. */
+body > div:not(#root) [aria-modal] {
+  top: 24px;
+}
+
 .preview-problem {
   margin: auto;
   padding: 24px;

@@ -1,7 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { setMany } from 'idb-keyval';
+import type { CoachMessage } from '../../src/domain/coachMessages';
 import { stampEdits } from '../../src/domain/envelope';
 import { openDatabase } from '../../src/storage/database';
+import { appendMessages } from '../../src/storage/messagesTable';
 import { writeEnvelopes } from '../../src/storage/recordsTable';
 import { writeSettings } from '../../src/storage/settingsTable';
 import type { FakeSubscriptionState } from '../fakes/fakeSubscription';
@@ -35,6 +37,18 @@ async function writeScenario(scenario: Scenario, { services }: Preview): Promise
   await database.close();
 }
 
+async function writeChat(messageCount: number, { services }: Preview): Promise<void> {
+  const messages = Array.from({ length: messageCount }, (_, index): CoachMessage => ({
+    id: services.createId(),
+    createdAt: services.clock.getNow(),
+    role: index % 2 === 0 ? 'user' : 'coach',
+    text: `Sample message ${index + 1}, about as long as a short reply from the Sergeant would be.`,
+  }));
+  const database = await openDatabase(services.databases, 'private');
+  await database.runTransaction((connection) => appendMessages(connection, messages, []));
+  await database.close();
+}
+
 /** Replaces the databases and the state of every fake. */
 export async function loadScenario(scenario: Scenario): Promise<Preview> {
   const hasQuit = scenario.plan !== 'none';
@@ -46,5 +60,6 @@ export async function loadScenario(scenario: Scenario): Promise<Preview> {
   await preview.services.databases.deleteDatabase('main');
   await preview.services.databases.deleteDatabase('private');
   if (hasQuit) await writeScenario(scenario, preview);
+  if (scenario.messages > 0) await writeChat(scenario.messages, preview);
   return preview;
 }

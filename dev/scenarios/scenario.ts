@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { MAX_MESSAGE_COUNT } from '../../src/domain/coachMessages';
 import { CansPerDaySchema } from '../../src/domain/profile';
 import type { Result } from '../../src/domain/result';
 
@@ -15,6 +16,11 @@ const ScenarioSchema = v.object({
     '0',
   ),
   cans: v.optional(v.pipe(NumberParamSchema, CansPerDaySchema), '0'),
+  /** The number of messages in the chat. */
+  messages: v.optional(
+    v.pipe(NumberParamSchema, v.integer(), v.minValue(0), v.maxValue(MAX_MESSAGE_COUNT)),
+    '0',
+  ),
   access: v.optional(v.picklist(['active', 'expired']), 'active'),
 });
 

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { CONTENT_WIDTH, ScrollArea } from './Screen';
@@ -20,7 +20,14 @@ interface SheetProps {
 }
 
 /** A bottom sheet in a narrow window, and a centered dialog in a wide one. */
-export function Sheet({ title, onClose, isTall = false, footer, children }: SheetProps): ReactNode {
+function SheetPanel({
+  title,
+  onClose,
+  isTall = false,
+  footer,
+  children,
+  ...viewProps
+}: SheetProps & ViewProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
@@ -36,9 +43,7 @@ export function Sheet({ title, onClose, isTall = false, footer, children }: Shee
       style={[styles.scrim, isWide && styles.centered, { backgroundColor: colors.scrim }]}
     >
       <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
+        {...viewProps}
         onAccessibilityEscape={onClose}
         style={[styles.sheet, isWide && styles.dialog, isTall && styles.tall, frame]}
       >
@@ -55,6 +60,11 @@ export function Sheet({ title, onClose, isTall = false, footer, children }: Shee
   );
 }
 
+/** The content of a route that is presented as a transparent modal. */
+export function Sheet(props: SheetProps): ReactNode {
+  return <SheetPanel role="dialog" aria-modal aria-label={props.title} {...props} />;
+}
+
 /** A sheet that a component shows by rendering it, with no route of its own. */
 export function ModalSheet(props: SheetProps): ReactNode {
   return (
@@ -66,7 +76,7 @@ export function ModalSheet(props: SheetProps): ReactNode {
       animationType={useIsMotionReduced() ? 'none' : 'fade'}
       onRequestClose={props.onClose}
     >
-      <Sheet {...props} />
+      <SheetPanel {...props} />
     </Modal>
   );
 }

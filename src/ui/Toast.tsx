@@ -51,7 +51,7 @@ export function ToastOutlet(): ReactNode {
   return (
     <LiveRegion announcement={announcement} style={styles.outlet}>
       {toast && (
-        <Row isSpread isWrapping style={[styles.toast, { backgroundColor: colors.text }]}>
+        <Row isSpread style={[styles.toast, { backgroundColor: colors.text }]}>
           <Text variant="strong" color="background">
             {toast.text}
           </Text>
@@ -69,10 +69,9 @@ export function ToastOutlet(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  outlet: { flexGrow: 1, flexShrink: 1, maxWidth: 360, pointerEvents: 'box-none' },
+  outlet: { flexGrow: 1, flexBasis: 160, maxWidth: 360, pointerEvents: 'box-none' },
   toast: {
     minHeight: CONTROL_HEIGHT,
-    alignContent: 'center',
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.control,
   },

@@ -76,7 +76,7 @@ export function DrinkEditor({
           />
           <TextField
             label="Caffeine in mg"
-            hint="For the whole can. Labels often give it per 100 ml or per serving."
+            hint="Labels often give it per 100 ml or per serving. Enter the total."
             inputMode="decimal"
             value={form.caffeineMg}
             onChangeText={(caffeineMg) => updateForm({ caffeineMg })}

@@ -50,19 +50,21 @@ export function LogScreen({ navigation, route }: RootScreenProps<'Log'>): ReactN
   const timeError = resolved.ok ? null : resolved.message;
   const preview = resolved.ok ? previewLog(quit, resolved.value, original) : null;
   const isAboutToDrink = !original && !draft.pickedTime && !cravingId;
+  const offersPanic = isAboutToDrink && preview?.breaksDay === true;
 
   const footer = (
     <>
       {resolved.ok && preview && <LogVerdict quit={quit} log={resolved.value} preview={preview} />}
+      {offersPanic && <Text variant="caption">Not opened yet? Give me ten minutes first.</Text>}
       {timeError && <Message tone="info" text="Fix the time to save this log." />}
       <Message text={save.error ?? remove.error} />
       <Row isWrapping>
         {original && (
           <Button label="Delete" variant="secondary" isInRow onPress={() => remove.run(original)} />
         )}
-        {isAboutToDrink && preview?.breaksDay && (
+        {offersPanic && (
           <Button
-            label="Panic first, 10 min"
+            label="Panic first"
             variant="danger"
             isInRow
             onPress={() => navigation.replace('Panic')}

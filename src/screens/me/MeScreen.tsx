@@ -24,13 +24,13 @@ export function MeScreen(): ReactNode {
           <>
             <QuitSection />
             <ReminderSection />
-            <HealthFlagSection />
+            <SyncSection />
+            <SubscriptionSection />
           </>
         }
         right={
           <>
-            <SyncSection />
-            <SubscriptionSection />
+            <HealthFlagSection />
             <DataSection />
             <Row gap="xl" isWrapping>
               <LegalLinks />

@@ -15,7 +15,7 @@ export function FloatingBar(): ReactNode {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   return (
-    <Row style={styles.bar}>
+    <Row isWrapping style={styles.bar}>
       {isFocused && <ToastOutlet />}
       <Button
         label="Panic"

@@ -9,15 +9,17 @@ import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { useFormatter } from '../hooks/useRuntime';
 
-const SIZE_RANGE = { min: 190, max: 250 };
-const WINDOW_HEIGHT_RATIO = 0.3;
+const SIZE_RANGE = { min: 120, max: 250 };
+const MIN_SIZE_FOR_LARGE_TEXT = 190;
+/** The height that the title, the move and the buttons need. The ring takes what is left. */
+const RESERVED_HEIGHT = 470;
 const STROKE_WIDTH = 12;
 
 export function CountdownRing({ remainingMs }: { remainingMs: number }): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const colors = useColors();
   const { formatCount } = useFormatter();
-  const preferredSize = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  const preferredSize = useWindowDimensions().height - RESERVED_HEIGHT;
 
   const size = Math.min(SIZE_RANGE.max, Math.max(SIZE_RANGE.min, preferredSize));
   const ring = { cx: size / 2, cy: size / 2, r: (size - STROKE_WIDTH) / 2 };
@@ -38,7 +40,7 @@ export function CountdownRing({ remainingMs }: { remainingMs: number }): ReactNo
           />
         </Svg>
       </View>
-      <Text role="timer" variant="timer">
+      <Text role="timer" variant={size >= MIN_SIZE_FOR_LARGE_TEXT ? 'timer' : 'figure'}>
         {clockText}
       </Text>
       <Announcement text={`${formatCount(Math.ceil(seconds / secondsInMinute), 'minute')} left`} />

@@ -38,7 +38,7 @@ export function TotalsGrid({ quit }: { quit: Quit }): ReactNode {
     <Row gap="md" isWrapping style={styles.grid}>
       <Total
         value={String(totals.bestStreak)}
-        caption={`best streak · now ${totals.streak}`}
+        caption="best streak"
         label={`Best streak ${totals.bestStreak}`}
         color="clean"
       />

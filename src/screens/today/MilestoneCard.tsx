@@ -36,13 +36,12 @@ export function MilestoneCard({ quit }: { quit: Quit }): ReactNode {
   if (shown?.day !== day) return null;
   return (
     <Card accent="clean">
-      <Row gap="md">
-        <Icon glyph={Medal} color="clean" size={32} />
-        <Stack gap="xs" isFlexible>
+      <Row>
+        <Icon glyph={Medal} color="clean" size={26} />
+        <Stack isFlexible>
           <Heading color="clean" aria-label={`Milestone: ${shown.milestone.title}`}>
             {shown.milestone.title}
           </Heading>
-          <Text>{shown.milestone.remark}</Text>
         </Stack>
         <IconButton
           label="Dismiss milestone"
@@ -51,6 +50,7 @@ export function MilestoneCard({ quit }: { quit: Quit }): ReactNode {
           onPress={() => setShown(null)}
         />
       </Row>
+      <Text>{shown.milestone.remark}</Text>
     </Card>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useColors } from '../../ui/theme';
 
 const VIEW_BOX = { width: 360, height: 200 };
+const WINDOW_HEIGHT_RATIO = 0.23;
 const CANS_PER_COLUMN = [3, 3, 2, 2, 1, 1];
 const CAN_PITCH = { x: 44, y: 62 };
 const GROUND_Y = 194;
@@ -14,6 +15,7 @@ const STEP_PATH = `M0 2H86V64H174V126H262V${GROUND_Y}H350`;
 /** Stacks of cans that step down to none. */
 export function TaperIllustration(): ReactNode {
   const colors = useColors();
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
   const positions = CANS_PER_COLUMN.flatMap((canCount, columnIndex) =>
     Array.from(
       { length: canCount },
@@ -22,8 +24,13 @@ export function TaperIllustration(): ReactNode {
     ),
   );
   return (
-    <View aria-hidden style={styles.frame}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}>
+    <View aria-hidden style={{ height }}>
+      <Svg
+        width="100%"
+        height="100%"
+        preserveAspectRatio="xMinYMid"
+        viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}
+      >
         {positions.map((position) => (
           <G key={position} transform={`translate(${position})`}>
             <Path d={CAN_PATH} fill={colors.action} />
@@ -36,7 +43,3 @@ export function TaperIllustration(): ReactNode {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { width: '100%', maxWidth: 440, aspectRatio: VIEW_BOX.width / VIEW_BOX.height },
-});

@@ -84,13 +84,31 @@ export function createAppDriver(page: Page) {
     async advanceClockTo(time: string) {
       await page.clock.fastForward(Date.parse(time) - (await page.evaluate(() => Date.now())));
     },
-    async logCan({ drink = '', day = '', time = '' }) {
+    async logCan({ drink = '', day = '', time = '' } = {}) {
       await pressButton('Log a can');
       if (drink) await getField('Search drinks').fill(drink);
       if (day) await getRadio(day).click();
       if (time) await getField('Time').fill(time);
       await pressButton('Save');
       await expect(page.getByRole('dialog')).toBeHidden();
+    },
+    /** From Day `firstDayNumber` on, logs each day's cans and moves to the next day. */
+    async completeDays(firstDayNumber: number, cansByDay: number[]) {
+      for (const [index, cans] of cansByDay.entries()) {
+        for (let count = 1; count <= cans; count += 1) {
+          await pressButton('Log my usual');
+          await expect(getFigure(new RegExp(`^${count} of .* cans$`))).toBeVisible();
+        }
+        await page.clock.fastForward('24:00:00');
+        await expect(getHeading(`Day ${firstDayNumber + index + 1}`)).toBeVisible();
+      }
+    },
+    async swipeFirstLog() {
+      const box = (await getListItems('Today’s logs').first().boundingBox())!;
+      await page.mouse.move(box.x + box.width * 0.7, box.y + 15);
+      await page.mouse.down();
+      await page.mouse.move(box.x + 20, box.y + 15, { steps: 12 });
+      await page.mouse.up();
     },
     async addCustomDrink(name: string, caffeineMg = '200', volumeMl = '330') {
       await pressButton('Add custom');

@@ -12,14 +12,15 @@ export interface DangerHour extends TimeCluster {
   observedDayCount: number;
 }
 
+interface CanEvent extends TimedEvent {
+  isOverTarget: boolean;
+}
+
 function createEvent(instant: Instant, source: CanLog | CravingEvent): TimedEvent {
   return { day: source.day, time: getTimeOfDay(instant, createFixedZone(source.utcOffsetMinutes)) };
 }
 
-function listCanEvents(
-  record: DayRecord,
-  rules: DayRules,
-): (TimedEvent & { isOverTarget: boolean })[] {
+function listCanEvents(record: DayRecord, rules: DayRules): CanEvent[] {
   let cans = 0;
   return record.logs
     .filter((log) => isCountedAsCan(log, rules))
@@ -27,6 +28,15 @@ function listCanEvents(
       cans += log.count;
       return { ...createEvent(log.loggedAt, log), isOverTarget: cans > record.targetCans };
     });
+}
+
+function findCanCluster(canEvents: CanEvent[], cravingEvents: TimedEvent[]): TimeCluster | null {
+  // Cans over target are the last of their day, so on their own they cluster even at random times.
+  const cluster = findTimeCluster([...cravingEvents, ...canEvents]);
+  if (!cluster) return null;
+  // They still take precedence, so that a planned morning can does not mask them.
+  const overTargetEvents = canEvents.filter((event) => event.isOverTarget);
+  return findTimeCluster([...cravingEvents, ...overTargetEvents]) ?? cluster;
 }
 
 /** Finds when the user usually folds, from the cans and cravings of the last closed days. */
@@ -41,9 +51,6 @@ export function findDangerHour(
     .filter((craving) => observedDays.has(craving.day))
     .map((craving) => createEvent(craving.startedAt, craving));
 
-  // Cravings and cans over target come first, so that a planned morning can does not mask them.
-  const cluster =
-    findTimeCluster([...cravingEvents, ...canEvents.filter((event) => event.isOverTarget)]) ??
-    findTimeCluster([...cravingEvents, ...canEvents]);
+  const cluster = findTimeCluster(cravingEvents) ?? findCanCluster(canEvents, cravingEvents);
   return cluster && { ...cluster, observedDayCount: records.length };
 }

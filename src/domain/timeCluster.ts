@@ -14,12 +14,25 @@ export interface TimeCluster {
   dayCount: number;
 }
 
-const WINDOW_WIDTHS_MINUTES = [20, 40, 60, 90];
+/** The habit model: on this share of days, one event is normally distributed around a fixed time. */
+const HABIT_DAY_SHARE = 0.9;
+const HABIT_DEVIATION_MINUTES = 18;
+/** How much better than uniformly random times the habit model must explain the events. */
+const MIN_BAYES_FACTOR = 2.5;
+const MIN_ACTIVE_SPAN_MINUTES = 10 * minutesInHour;
 const MIN_CLUSTER_DAY_COUNT = 4;
-const MIN_ACTIVE_SPAN_MINUTES = 12 * minutesInHour;
-/** Overlapping windows make the false alarm rate several times this corrected p-value. */
-const MAX_P_VALUE = 0.012;
+const CLUSTER_RADIUS_MINUTES = 45;
 const ROUNDING_MINUTES = 15;
+const CENTER_STEP_MINUTES = 10;
+const CENTERS = Array.from(
+  { length: minutesInDay / CENTER_STEP_MINUTES },
+  (_, index) => index * CENTER_STEP_MINUTES,
+);
+
+/** The signed minutes from `center` to `time`, by the shorter way around the clock. */
+function computeOffset(time: TimeOfDay, center: TimeOfDay): number {
+  return wrapTimeOfDay(time - center + minutesInDay / 2) - minutesInDay / 2;
+}
 
 /** The part of the 24-hour clock in which events occur: all of it but the longest gap. */
 function measureActiveSpan(events: readonly TimedEvent[]): number {
@@ -30,58 +43,59 @@ function measureActiveSpan(events: readonly TimedEvent[]): number {
   return Math.max(MIN_ACTIVE_SPAN_MINUTES, minutesInDay - Math.max(...gaps));
 }
 
-/** The upper tail of a Poisson binomial distribution: P(at least `minCount` successes). */
-function computeTailProbability(probabilities: readonly number[], minCount: number): number {
-  let distribution = [1];
-  for (const probability of probabilities) {
-    const previous = distribution;
-    distribution = [...previous, 0].map(
-      (mass, count) => mass * (1 - probability) + (previous[count - 1] ?? 0) * probability,
-    );
-  }
-  return distribution.slice(minCount).reduce((sum, mass) => sum + mass, 0);
+function groupTimesByDay(events: readonly TimedEvent[]): TimeOfDay[][] {
+  const timesByDay = new Map<Day, TimeOfDay[]>();
+  for (const { day, time } of events) timesByDay.set(day, [...(timesByDay.get(day) ?? []), time]);
+  return [...timesByDay.values()];
 }
 
-function findDensestWindow(events: readonly TimedEvent[], widthMinutes: number): TimeCluster {
-  let densest: TimeCluster = { time: 0, dayCount: 0 };
-  for (const { time: start } of events) {
-    const members = events.filter(({ time }) => wrapTimeOfDay(time - start) <= widthMinutes);
-    const dayCount = new Set(members.map(({ day }) => day)).size;
-    if (dayCount <= densest.dayCount) continue;
+function computeHabitDensity(time: TimeOfDay, center: TimeOfDay): number {
+  const zScore = computeOffset(time, center) / HABIT_DEVIATION_MINUTES;
+  return Math.exp(-(zScore * zScore) / 2) / (HABIT_DEVIATION_MINUTES * Math.sqrt(2 * Math.PI));
+}
 
-    const offsets = members.map(({ time }) => wrapTimeOfDay(time - start));
-    offsets.sort((first, second) => first - second);
-    const lowerQuartile = start + (offsets[Math.floor(offsets.length / 4)] ?? 0);
-    const time = wrapTimeOfDay(Math.round(lowerQuartile / ROUNDING_MINUTES) * ROUNDING_MINUTES);
-    densest = { time, dayCount };
+/** The likelihood of a habit at `center`, relative to uniform times over `spanMinutes`. */
+function computeLikelihoodRatio(
+  dailyTimes: readonly TimeOfDay[][],
+  center: TimeOfDay,
+  spanMinutes: number,
+): number {
+  let ratio = 1;
+  for (const times of dailyTimes) {
+    const meanDensity =
+      times.reduce((sum, time) => sum + computeHabitDensity(time, center), 0) / times.length;
+    ratio *= 1 - HABIT_DAY_SHARE + HABIT_DAY_SHARE * meanDensity * spanMinutes;
   }
-  return densest;
+  return ratio;
+}
+
+function createCluster(events: readonly TimedEvent[], center: TimeOfDay): TimeCluster {
+  const members = events
+    .map(({ day, time }) => ({ day, offset: computeOffset(time, center) }))
+    .filter(({ offset }) => Math.abs(offset) <= CLUSTER_RADIUS_MINUTES)
+    .sort((first, second) => first.offset - second.offset);
+  const lowerQuartile = center + (members[Math.floor(members.length / 4)]?.offset ?? 0);
+  return {
+    time: wrapTimeOfDay(Math.round(lowerQuartile / ROUNDING_MINUTES) * ROUNDING_MINUTES),
+    dayCount: new Set(members.map(({ day }) => day)).size,
+  };
 }
 
 /**
- * A scan statistic: finds the window of the clock that holds an event on more days than uniformly
- * random times would explain. Counting days, not events, keeps one binge from making a pattern.
+ * Finds the clock time of a daily habit, if one explains the events better than random times do.
+ * Each day counts once, which keeps one binge from making a pattern.
  */
 export function findTimeCluster(events: readonly TimedEvent[]): TimeCluster | null {
-  const eventCountsByDay = new Map<Day, number>();
-  for (const { day } of events) eventCountsByDay.set(day, (eventCountsByDay.get(day) ?? 0) + 1);
-  if (eventCountsByDay.size < MIN_CLUSTER_DAY_COUNT) return null;
+  const dailyTimes = groupTimesByDay(events);
+  if (dailyTimes.length < MIN_CLUSTER_DAY_COUNT) return null;
 
   const spanMinutes = measureActiveSpan(events);
-  let best: TimeCluster | null = null;
-  let bestPValue = MAX_P_VALUE;
-  for (const widthMinutes of WINDOW_WIDTHS_MINUTES) {
-    const cluster = findDensestWindow(events, widthMinutes);
-    const windowShare = widthMinutes / spanMinutes;
-    const hitProbabilities = [...eventCountsByDay.values()].map(
-      (eventCount) => 1 - (1 - windowShare) ** eventCount,
-    );
-    // Dividing by `windowShare` is a Bonferroni correction for the number of windows.
-    const pValue = computeTailProbability(hitProbabilities, cluster.dayCount) / windowShare;
-    if (cluster.dayCount >= MIN_CLUSTER_DAY_COUNT && pValue < bestPValue) {
-      best = cluster;
-      bestPValue = pValue;
-    }
-  }
-  return best;
+  const ratios = CENTERS.map((center) => computeLikelihoodRatio(dailyTimes, center, spanMinutes));
+  // Averaging over the span corrects for the number of centers tried.
+  const bayesFactor =
+    (ratios.reduce((sum, ratio) => sum + ratio, 0) * CENTER_STEP_MINUTES) / spanMinutes;
+  if (bayesFactor < MIN_BAYES_FACTOR) return null;
+
+  const cluster = createCluster(events, ratios.indexOf(Math.max(...ratios)) * CENTER_STEP_MINUTES);
+  return cluster.dayCount >= MIN_CLUSTER_DAY_COUNT ? cluster : null;
 }

@@ -1,10 +1,12 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { addDays } from '../domain/days';
+import { ADULT_DAILY_LIMIT_MG } from '../domain/doseNotices';
 import type { Formatter } from '../domain/formatter';
 import { DAYS_TO_FINISH } from '../domain/progress';
 import type { Quit } from '../domain/quit';
 import { getTargetCans } from '../domain/schedule';
-import { wrapTimeOfDay, getTimeOfDay } from '../domain/time';
+import { createTimeOfDay, getTimeOfDay, wrapTimeOfDay } from '../domain/time';
+import { hasDailyOtherCaffeine } from '../domain/withdrawal';
 
 type LineRule = (quit: Quit, formatter: Formatter) => string | null;
 
@@ -18,6 +20,11 @@ const QUIET_LINES = [
   'Eat something real before the slump comes looking for you.',
   'A dull day at zero counts the same as a hard one. Take it.',
 ];
+
+const describeAcuteDose: LineRule = ({ outlook }) =>
+  outlook.doseNotice?.level === 'acute'
+    ? 'That is too much caffeine, too fast, whatever the target says. Have no more, and open Get help.'
+    : null;
 
 const describeOverTarget: LineRule = ({ progress: { today, totals } }, format) => {
   if (today.cans <= today.targetCans) return null;
@@ -34,18 +41,38 @@ const describeStrongCans: LineRule = ({ outlook }) =>
     ? 'The count is within target, but those cans are stronger than your usual. Bigger cans are not a taper.'
     : null;
 
-const describeHighDose: LineRule = ({ outlook }) =>
-  outlook.doseNotice && 'That is enough caffeine for one day, whatever the target says. Water now.';
+/** A heavy user passes the daily guideline for weeks while keeping to the taper. */
+function isHighDoseWithinPlan({ progress: { today }, profile, healthFlags }: Quit): boolean {
+  return (
+    healthFlags.length === 0 && today.caffeineMg <= today.targetCans * profile.usualDrink.caffeineMg
+  );
+}
 
-const describeDangerHour: LineRule = ({ dangerHour, now, zone }, format) => {
+const describeUnplannedHighDose: LineRule = (quit) =>
+  quit.outlook.doseNotice && !isHighDoseWithinPlan(quit)
+    ? 'That is enough caffeine for one day, whatever the target says. Water now.'
+    : null;
+
+const describePlannedHighDose: LineRule = ({ outlook }) =>
+  outlook.doseNotice && outlook.cansLeft > 0
+    ? 'Within target, and past the daily guideline. Every can you skip counts. If you are sleepy, do not drive.'
+    : null;
+
+const describeDangerHour: LineRule = ({ dangerHour, outlook, now, zone }, format) => {
   if (!dangerHour) return null;
-  const elapsed = wrapTimeOfDay(getTimeOfDay(now, zone) - dangerHour.time + DANGER_LEAD_MINUTES);
-  if (elapsed > DANGER_WINDOW_MINUTES) return null;
+  const elapsedMinutes = wrapTimeOfDay(
+    getTimeOfDay(now, zone) - dangerHour.time + DANGER_LEAD_MINUTES,
+  );
+  const windowStart = now - elapsedMinutes * millisecondsInMinute;
+  const hasCanInWindow = outlook.recentLogs.some(
+    ({ drink, loggedAt }) => drink.kind === 'energy' && loggedAt >= windowStart && loggedAt <= now,
+  );
+  if (elapsedMinutes > DANGER_WINDOW_MINUTES || hasCanInWindow) return null;
   return `Around ${format.formatTimeOfDay(dangerHour.time)} is when you usually reach for one. Get cold water in your hand first.`;
 };
 
-const describeWithdrawalPeak: LineRule = ({ outlook: { withdrawal } }) =>
-  withdrawal?.stage === 'peak'
+const describeWithdrawalPeak: LineRule = ({ outlook: { withdrawal, recentLogs }, now }) =>
+  withdrawal?.stage === 'peak' && !hasDailyOtherCaffeine(recentLogs, now)
     ? 'This is about when withdrawal peaks. Mine felt permanent, and it let go. Eat, drink water, keep the day small.'
     : null;
 
@@ -61,15 +88,20 @@ const describeLateNight: LineRule = ({ outlook }) =>
 
 const describeNearCrash: LineRule = ({ outlook: { crash }, now }, format) =>
   crash.status === 'upcoming' && crash.crashAt - now <= millisecondsInHour
-    ? `The dip is due around ${format.formatTime(crash.crashAt)}. It will ask for another can. Give it a walk instead.`
+    ? `The dip is due around ${format.formatTime(crash.crashAt)}. It will ask for a can. Take a break instead.`
     : null;
 
-const describeTomorrowsDrop: LineRule = ({ progress: { today, rules } }, format) => {
+const describeTomorrowsDrop: LineRule = ({ progress: { today, rules }, profile }, format) => {
   const targetCans = getTargetCans(rules.schedule, addDays(today.day, 1));
   if (targetCans >= today.targetCans) return null;
+  // At 02:00 on a night shift, "tomorrow" would name the wrong date.
+  const nextDayLabel =
+    profile.dayEndHour === 0
+      ? 'Tomorrow'
+      : `From ${format.formatTimeOfDay(createTimeOfDay(profile.dayEndHour))}`;
   return targetCans === 0
-    ? 'Tomorrow the target is zero. Get every can out of the house before you sleep.'
-    : `Tomorrow the target drops to ${format.formatCans(targetCans)}. Decide now what goes.`;
+    ? `${nextDayLabel} the target is zero. Get every can out of the house before you sleep.`
+    : `${nextDayLabel} the target drops to ${format.formatCans(targetCans)}. Decide now what goes.`;
 };
 
 const describeZeroTarget: LineRule = ({ progress }, format) => {
@@ -81,20 +113,28 @@ const describeZeroTarget: LineRule = ({ progress }, format) => {
   return QUIET_LINES[progress.dayNumber % QUIET_LINES.length] ?? null;
 };
 
-const describeAllowance: LineRule = ({ outlook }, format) => {
-  if (outlook.cansLeft === 0) return 'You are at the target. The fridge is closed until tomorrow.';
-  if (!outlook.mayMentionNextCan) return null;
+const describeAllowance: LineRule = ({ outlook, progress, profile, healthFlags }, format) => {
+  if (outlook.cansLeft === 0) return 'You are at the target. The fridge is closed.';
+  if (healthFlags.length > 0) return null;
+  const guideline = `the ${format.formatMg(ADULT_DAILY_LIMIT_MG)} daily guideline`;
+  if (!outlook.mayMentionNextCan) return `One more would take you past ${guideline}. Leave it.`;
+
   const left = outlook.cansLeft === 0.5 ? 'Half a can' : format.formatCans(outlook.cansLeft);
+  const mgAtTarget = progress.today.caffeineMg + outlook.cansLeft * profile.usualDrink.caffeineMg;
+  if (mgAtTarget > ADULT_DAILY_LIMIT_MG) {
+    return `${left} left. A ceiling, not an order: that much passes ${guideline}.`;
+  }
   return outlook.sleepCutoff
     ? `${left} left. That is a ceiling, not an order.`
-    : `${left} left. Anything you drink now, you take to bed with you.`;
+    : `${left} left. Any can you open now, you take to bed with you.`;
 };
 
 /** In order of what matters most. */
 const LINE_RULES = [
+  describeAcuteDose,
   describeOverTarget,
   describeStrongCans,
-  describeHighDose,
+  describeUnplannedHighDose,
   describeDangerHour,
   describeYesterdaysSlip,
   describeWithdrawalPeak,
@@ -102,6 +142,7 @@ const LINE_RULES = [
   describeNearCrash,
   describeTomorrowsDrop,
   describeZeroTarget,
+  describePlannedHighDose,
   describeAllowance,
 ];
 

@@ -27,9 +27,9 @@ const VolumeTextSchema = v.pipe(
   createNumberTextSchema({
     threeDigitTail: 'thousands',
     unitFactors: [
-      [/^(fl )?(oz|ounces?)$/i, ML_PER_FLUID_OUNCE],
+      [/^(fl ?)?(oz|ounces?)$/i, ML_PER_FLUID_OUNCE],
       [/^cl$/i, 10],
-      [/^l$/i, 1000],
+      [/^(l|liters?|litres?)$/i, 1000],
     ],
   }),
   v.transform(Math.round),

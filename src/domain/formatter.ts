@@ -73,9 +73,14 @@ export function createFormatter(locale: DeviceLocale, zone: TimeZone): Formatter
     minute: '2-digit',
     ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? 'h23' : 'h12' }),
   });
+  // The month grid is Gregorian, so its labels must be too, whatever the locale's default.
   const getDayFormat = memoizeByKey(
     (style: DayStyle) =>
-      new Intl.DateTimeFormat(languageTag, { timeZone: 'UTC', ...DAY_STYLES[style] }),
+      new Intl.DateTimeFormat(languageTag, {
+        timeZone: 'UTC',
+        calendar: 'gregory',
+        ...DAY_STYLES[style],
+      }),
   );
   const getMoneyFormats = memoizeByKey((currency: string) => ({
     fractional: new Intl.NumberFormat(languageTag, { style: 'currency', currency }),
@@ -102,8 +107,10 @@ export function createFormatter(locale: DeviceLocale, zone: TimeZone): Formatter
     formatCans: (cans) => formatCount(cans, 'can'),
     formatMg: (caffeineMg) => `${numberFormat.format(Math.round(caffeineMg))} mg`,
     formatMoney(amount, currency) {
-      const isWhole = Number.isInteger(Number(amount.toFixed(3)));
-      return getMoneyFormats(currency)[isWhole ? 'whole' : 'fractional'].format(amount);
+      // `|| 0` turns the negative zero that rounding errors leave into zero.
+      const rounded = Number(amount.toFixed(3)) || 0;
+      const { whole, fractional } = getMoneyFormats(currency);
+      return Number.isInteger(rounded) ? whole.format(rounded) : fractional.format(amount);
     },
     formatVolume: (volumeMl) =>
       locale.usesFluidOunces

@@ -16,10 +16,11 @@ function countOverDays(progress: Progress, plan: Plan, weekStart: Day, targetCan
 
 /**
  * Finds the holds that are due and not yet stored. Weeks are judged oldest first, each against the
- * target that it has once the earlier holds apply.
+ * target that it has once the earlier holds apply. A plan whose tail is cut stays at the floor.
  */
 export function findDueHolds(progress: Progress, storedHolds: Records['hold']): Hold[] {
-  return progress.rules.schedule.entries.flatMap(({ plan }) =>
+  const entries = progress.rules.schedule.entries.filter(({ plan }) => plan.tailStopDate === null);
+  return entries.flatMap(({ plan }) =>
     computeSteps(
       plan,
       (weekStart, targetCans) =>

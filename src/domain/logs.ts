@@ -1,7 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import * as v from 'valibot';
-import { DaySchema, listDays, type Day } from './days';
+import { DaySchema, getLaterDay, listDays, type Day } from './days';
 import { LoggedDrinkSchema, type LoggedDrink } from './drinks';
+import type { Profile } from './profile';
 import type { Result } from './result';
 import { getLocalDay, InstantSchema, UtcOffsetSchema, type Instant, type TimeZone } from './time';
 
@@ -39,6 +40,12 @@ export function createLogTime(loggedAt: Instant, zone: TimeZone, dayEndHour: num
     day: getLocalDay(loggedAt, zone, dayEndHour),
     utcOffsetMinutes: zone.getUtcOffsetMinutes(loggedAt),
   };
+}
+
+/** Keeps a time after onboarding on Day 1 when a later day end or travel west would precede it. */
+export function clampToStartDate<Time extends LogTime>(time: Time, profile: Profile): Time {
+  if (time.loggedAt < profile.createdAt) return time;
+  return { ...time, day: getLaterDay(time.day, profile.startDate) };
 }
 
 export function createLog(id: string, drink: LoggedDrink, count: number, time: LogTime): CanLog {

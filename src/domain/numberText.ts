@@ -14,17 +14,22 @@ const GROUPED_PATTERN = /^\d{1,3}([.,])(\d{2,3}\1)*\d{3}$/;
 const MAX_TEXT_LENGTH = 40;
 const NOT_A_NUMBER: Result<never> = { ok: false, message: 'Enter one number, such as 2 or 2.5.' };
 
+/** Arabic-Indic, Persian, Devanagari, Bengali, Thai and Myanmar digits, each from 0 to 9. */
+const LOCAL_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९০১২৩৪৫৬৭৮৯๐๑๒๓๔๕๖๗๘๙၀၁၂၃၄၅၆၇၈၉';
+const LOCAL_DIGIT_PATTERN = new RegExp(`[${LOCAL_DIGITS}]`, 'g');
+
 function normalizeNumberText(text: string): string {
   return (
     text
-      .replace('½', '.5')
+      // An abbreviation's period, as in `Rs. 120` or `S/.5`, is not a decimal point.
+      .replace(/([\p{L}\p{M}]\/?)\./gu, '$1')
+      .replace(/\s*½/, '.5')
       .normalize('NFKC')
-      // Both Arabic-Indic digit ranges start at a multiple of 16.
-      .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-      .replace('٫', '.')
-      // An abbreviation's period, as in `Rs. 120`, and group separators, as in `1 500` or `1'500`.
-      .replace(/([a-z])\./gi, '$1')
-      .replace(/(\d)[\s'’٬](?=\d{3})/g, '$1')
+      .replace(LOCAL_DIGIT_PATTERN, (digit) => String(LOCAL_DIGITS.indexOf(digit) % 10))
+      .replace(/[٫。]/, '.')
+      .replace('،', ',')
+      // Group separators, as in `1 500` or `1'500`.
+      .replace(/(\d)[\s'’٬](?=\d{3}(?!\d))/g, '$1')
       .trim()
   );
 }
@@ -63,7 +68,7 @@ export function parseNumberText(text: string, options: NumberTextOptions = {}): 
   const parsed = parseDigits(digits, options);
   if (!parsed.ok) return parsed;
 
-  const sign = /[-−]/.test(prefix) ? -1 : 1;
+  const sign = /[-−–]/.test(prefix) ? -1 : 1;
   const factor = options.unitFactors?.find(([pattern]) => pattern.test(unit.trim()))?.[1] ?? 1;
   return { ok: true, value: sign * parsed.value * factor };
 }

@@ -1,12 +1,13 @@
 import { findDangerHour, type DangerHour } from './dangerHour';
 import type { DayRules } from './dayRecords';
 import type { HealthFlag } from './doseNotices';
+import { clampToStartDate, createLogTime } from './logs';
 import { computeOutlook, type Outlook } from './outlook';
 import type { Profile } from './profile';
 import { computeProgress, type Progress } from './progress';
 import type { Records } from './records';
 import { computeSchedule } from './schedule';
-import { getLocalDay, type Instant, type TimeZone } from './time';
+import type { Instant, TimeZone } from './time';
 
 export interface QuitInput {
   records: Records;
@@ -57,13 +58,14 @@ export function computeQuit(input: QuitInput, previous: Quit | null = null): Qui
   if (!rules) return null;
 
   const { logsByDay, craving: cravings } = records;
-  const today = getLocalDay(now, zone, rules.profile.dayEndHour);
+  const { profile } = rules;
+  const today = clampToStartDate(createLogTime(now, zone, profile.dayEndHour), profile).day;
   const progress = computeProgress(logsByDay, rules, today, previous?.progress);
   const hasSameHistory =
     previous?.progress.closedDays === progress.closedDays && previous.records.craving === cravings;
   return {
     ...input,
-    profile: rules.profile,
+    profile,
     progress,
     outlook: computeOutlook({ progress, logsByDay, healthFlags, now, zone }),
     dangerHour: hasSameHistory ? previous.dangerHour : findDangerHour(progress, cravings.values()),

@@ -53,6 +53,10 @@ export function findPlanOnDay(schedule: Schedule, day: Day): ScheduledPlan | und
 }
 
 export function getTargetCans(schedule: Schedule, day: Day): number {
+  // Only a wrong clock asks for a day before Day 1, and cold turkey must not offer cans then.
+  const { createdOn } = schedule.firstPlan;
+  if (day < createdOn) return getTargetCans(schedule, createdOn);
+
   const entry = findPlanOnDay(schedule, day);
   if (!entry) return schedule.firstPlan.baselineCans;
   if (entry.stopDate !== null && day >= entry.stopDate) return 0;

@@ -1,4 +1,9 @@
-import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
+import {
+  millisecondsInDay,
+  millisecondsInMinute,
+  minutesInDay,
+  minutesInHour,
+} from 'date-fns/constants';
 import * as v from 'valibot';
 import { addDays, getUtcDay, type Day } from './days';
 
@@ -59,11 +64,14 @@ export function getLocalDay(instant: Instant, zone: TimeZone, dayEndHour = 0): D
   return getUtcDay(minutes * millisecondsInMinute);
 }
 
+/** A time that DST repeats resolves to its first occurrence. One that DST skips moves forward. */
 export function resolveInstant(date: Day, time: TimeOfDay, zone: TimeZone): Instant {
   const wallClock = Date.parse(date) + time * millisecondsInMinute;
-  // The offset depends on the instant being sought, so a second pass corrects for a DST change.
-  const estimate = wallClock - zone.getUtcOffsetMinutes(wallClock) * millisecondsInMinute;
-  return wallClock - zone.getUtcOffsetMinutes(estimate) * millisecondsInMinute;
+  const offsetBefore = zone.getUtcOffsetMinutes(wallClock - millisecondsInDay);
+  const instantBefore = wallClock - offsetBefore * millisecondsInMinute;
+  const offsetAfter = zone.getUtcOffsetMinutes(instantBefore);
+  const instantAfter = wallClock - offsetAfter * millisecondsInMinute;
+  return zone.getUtcOffsetMinutes(instantAfter) === offsetAfter ? instantAfter : instantBefore;
 }
 
 /** The first instant at or after `start` at which the local clock reads `time`. */

@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { SIGNIFICANT_DOSE_MG } from './caffeine';
-import type { Day } from './days';
+import { addDays, type Day } from './days';
 import type { CanLog } from './logs';
 import type { Profile } from './profile';
 import {
@@ -21,6 +21,9 @@ export const WITHDRAWAL_WINDOWS = {
   fading: { startHour: 51, endHour: 9 * 24 },
 };
 
+/** A day, and a margin for a late start. */
+const MAX_DAILY_DOSE_INTERVAL_MS = 30 * millisecondsInHour;
+
 export type WithdrawalStage = 'beforeOnset' | keyof typeof WITHDRAWAL_WINDOWS;
 
 export interface Withdrawal {
@@ -39,6 +42,17 @@ export function isSignificantDose(log: CanLog): boolean {
 
 export function findLastDose(logs: readonly CanLog[], now: Instant): CanLog | null {
   return logs.findLast((log) => log.loggedAt <= now && isSignificantDose(log)) ?? null;
+}
+
+/** The last dose continues a daily coffee, tea or cola, and the next one is not overdue. */
+export function hasDailyOtherCaffeine(logs: readonly CanLog[], now: Instant): boolean {
+  const lastDose = findLastDose(logs, now);
+  if (lastDose?.drink.kind !== 'other') return false;
+  if (now - lastDose.loggedAt > MAX_DAILY_DOSE_INTERVAL_MS) return false;
+  const previousDay = addDays(lastDose.day, -1);
+  return logs.some(
+    (log) => log.day === previousDay && log.drink.kind === 'other' && isSignificantDose(log),
+  );
 }
 
 /** The last usual can before a stop on `stopDate` that was decided at `decidedAt`. */

@@ -1,7 +1,7 @@
 import { COUNTER_MOVES } from '../content/counterMoves';
 import type { CravingEvent, Trigger } from '../domain/cravings';
 import { createPutEdit } from '../domain/envelope';
-import { createLogTime } from '../domain/logs';
+import { clampToStartDate, createLogTime } from '../domain/logs';
 import {
   chooseNextMove,
   countCravingsByMove,
@@ -33,14 +33,16 @@ function appendMove(runtime: Runtime, moveIds: string[], isDiscreetOnly: boolean
 export function resumeOrCreatePanic(runtime: Runtime): PanicSession {
   const now = runtime.services.clock.getNow();
   const { panic, isPanicDiscreet } = runtime.state.getState().settings;
-  return (
-    getOpenPanic(panic, now) ?? {
-      id: runtime.services.createId(),
-      startedAt: now,
-      endsAt: now + PANIC_DURATION_MS,
-      moveIds: appendMove(runtime, [], isPanicDiscreet),
-    }
-  );
+  const session = getOpenPanic(panic, now);
+  const endsAt = now + PANIC_DURATION_MS;
+  // A clock that was set back must not lengthen the countdown.
+  if (session) return { ...session, endsAt: Math.min(session.endsAt, endsAt) };
+  return {
+    id: runtime.services.createId(),
+    startedAt: now,
+    endsAt,
+    moveIds: appendMove(runtime, [], isPanicDiscreet),
+  };
 }
 
 export function advancePanic(
@@ -65,7 +67,8 @@ export function discardPanic(runtime: Runtime): Promise<void> {
 
 export function answerPanic(runtime: Runtime, session: PanicSession, held: boolean): Promise<void> {
   const { profile, zone } = requireQuit(runtime.state.getState());
-  const { day, utcOffsetMinutes } = createLogTime(session.startedAt, zone, profile.dayEndHour);
+  const time = createLogTime(session.startedAt, zone, profile.dayEndHour);
+  const { day, utcOffsetMinutes } = clampToStartDate(time, profile);
   const craving: CravingEvent = {
     id: session.id,
     startedAt: session.startedAt,

@@ -34,8 +34,8 @@ export interface TestDeviceOptions {
 
 export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
 
-/** Opens a real runtime on real SQLite, with a manual clock and a fake for each other service. */
-export async function createTestDevice(options: TestDeviceOptions = {}) {
+/** Real SQLite, a manual clock and a fake for each other service. `fakes` controls them. */
+export function createTestServices(options: TestDeviceOptions = {}) {
   const { cloudServer = createFakeCloudServer(), databases = createTestDatabases() } = options;
   const clock = createManualClock(options.now ?? getInstant(1, '08:00'), options.timeZone);
   const events = createFakeEvents();
@@ -72,7 +72,16 @@ export async function createTestDevice(options: TestDeviceOptions = {}) {
   };
   const overrides =
     typeof options.services === 'function' ? options.services(defaults) : options.services;
-  const services = { ...defaults, ...overrides };
+  return {
+    services: { ...defaults, ...overrides },
+    fakes: { ...fakeStates, clock, cloudServer, databases, events, files },
+  };
+}
+
+/** Opens a real runtime on the test services. */
+export async function createTestDevice(options: TestDeviceOptions = {}) {
+  const { services, fakes } = createTestServices(options);
+  const { clock, events } = fakes;
 
   let runtime = await openRuntime(services);
   await clock.flushTasks();
@@ -83,12 +92,7 @@ export async function createTestDevice(options: TestDeviceOptions = {}) {
   }
 
   return {
-    ...fakeStates,
-    clock,
-    cloudServer,
-    databases,
-    events,
-    files,
+    ...fakes,
     /** A new object after each restart. */
     get runtime() {
       return runtime;

@@ -33,6 +33,11 @@ export function describeDoseNotice(notice: DoseNotice, { formatMg }: Formatter):
 }
 
 export const WITHDRAWAL_TEXT: Record<WithdrawalStage, { title: string; advice: string }> = {
+  deferred: {
+    title: 'On hold',
+    advice:
+      'Your daily coffee, tea or cola restarts this clock and leaves your streak alone. While you keep it, expect less withdrawal.',
+  },
   beforeOnset: {
     title: 'Before the onset',
     advice: 'Get ready now. Clear out the cans, fill a water bottle and plan an early night.',

@@ -6,7 +6,6 @@ import { DAYS_TO_FINISH } from '../domain/progress';
 import type { Quit } from '../domain/quit';
 import { getTargetCans } from '../domain/schedule';
 import { createTimeOfDay, getTimeOfDay, wrapTimeOfDay } from '../domain/time';
-import { hasDailyOtherCaffeine } from '../domain/withdrawal';
 
 type LineRule = (quit: Quit, formatter: Formatter) => string | null;
 
@@ -71,8 +70,8 @@ const describeDangerHour: LineRule = ({ dangerHour, outlook, now, zone }, format
   return `Around ${format.formatTimeOfDay(dangerHour.time)} is when you usually reach for one. Get cold water in your hand first.`;
 };
 
-const describeWithdrawalPeak: LineRule = ({ outlook: { withdrawal, recentLogs }, now }) =>
-  withdrawal?.stage === 'peak' && !hasDailyOtherCaffeine(recentLogs, now)
+const describeWithdrawalPeak: LineRule = ({ outlook: { withdrawal } }) =>
+  withdrawal?.stage === 'peak'
     ? 'This is about when withdrawal peaks. Mine felt permanent, and it let go. Eat, drink water, keep the day small.'
     : null;
 

@@ -11,6 +11,7 @@ import {
   computeWithdrawal,
   estimateLastDoseAt,
   findLastDose,
+  hasDailyOtherCaffeine,
   isSignificantDose,
   type Withdrawal,
 } from './withdrawal';
@@ -55,7 +56,11 @@ function findWithdrawal(input: OutlookInput, recentLogs: readonly CanLog[]): Wit
   if (!stopDate || stopDate > today.day) return null;
 
   const lastDose = findLastDose(recentLogs, now);
-  if (lastDose) return computeWithdrawal(lastDose.loggedAt, lastDose, now);
+  if (lastDose) {
+    const withdrawal = computeWithdrawal(lastDose.loggedAt, lastDose, now);
+    const isDeferred = withdrawal !== null && hasDailyOtherCaffeine(recentLogs, now);
+    return isDeferred ? { ...withdrawal, stage: 'deferred' } : withdrawal;
+  }
 
   const { profile } = rules;
   const hasOlderDose = closedDays.some(({ logs }) => logs.some(isSignificantDose));

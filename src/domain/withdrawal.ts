@@ -24,7 +24,8 @@ export const WITHDRAWAL_WINDOWS = {
 /** A day, and a margin for a late start. */
 const MAX_DAILY_DOSE_INTERVAL_MS = 30 * millisecondsInHour;
 
-export type WithdrawalStage = 'beforeOnset' | keyof typeof WITHDRAWAL_WINDOWS;
+/** `deferred` means that a daily coffee or tea keeps restarting the count. */
+export type WithdrawalStage = 'deferred' | 'beforeOnset' | keyof typeof WITHDRAWAL_WINDOWS;
 
 export interface Withdrawal {
   stage: WithdrawalStage;

@@ -16,53 +16,50 @@ const WINDOWS = [
   { stage: 'fading', label: 'Fading', span: '2–9 days' },
 ] as const;
 
+function WindowBars({ withdrawal }: { withdrawal: Withdrawal }): ReactNode {
+  return (
+    <Row style={styles.windows}>
+      {WINDOWS.map(({ stage, label, span }) => {
+        const { startHour, endHour } = WITHDRAWAL_WINDOWS[stage];
+        const isCurrent = stage === withdrawal.stage;
+        return (
+          <Stack key={stage} gap="xs" isFlexible>
+            <ProgressBar
+              label={`${label} window`}
+              color={isCurrent ? 'curve' : 'muted'}
+              fraction={(withdrawal.elapsedHours - startHour) / (endHour - startHour)}
+            />
+            <Text variant="caption" color={isCurrent ? 'caffeine' : 'muted'}>
+              {`${label}\n${span}`}
+            </Text>
+          </Stack>
+        );
+      })}
+    </Row>
+  );
+}
+
 export function WithdrawalCard({ withdrawal }: { withdrawal: Withdrawal }): ReactNode {
   const { formatCount } = useFormatter();
-  const { elapsedHours, lastDose } = withdrawal;
-  const { title, advice } = WITHDRAWAL_TEXT[withdrawal.stage];
+  const { stage, elapsedHours, lastDose } = withdrawal;
   const elapsed =
     elapsedHours < MAX_HOURS_SHOWN
       ? formatCount(Math.floor(elapsedHours), 'hour')
       : formatCount(Math.floor(elapsedHours / 24), 'day');
-  // Someone who has switched to coffee is not about to go through withdrawal.
-  const isOnOtherCaffeine = lastDose?.drink.kind === 'other' && withdrawal.stage === 'beforeOnset';
 
   return (
     <Card>
       <Heading variant="caption" color="muted">
-        Withdrawal · {title}
+        Withdrawal · {WITHDRAWAL_TEXT[stage].title}
       </Heading>
       <Figure value={elapsed} unit="since your last caffeine" />
-      <Row style={styles.windows}>
-        {WINDOWS.map(({ stage, label, span }) => {
-          const { startHour, endHour } = WITHDRAWAL_WINDOWS[stage];
-          const isCurrent = stage === withdrawal.stage;
-          return (
-            <Stack key={stage} gap="xs" isFlexible>
-              <ProgressBar
-                label={`${label} window`}
-                color={isCurrent ? 'curve' : 'muted'}
-                fraction={(elapsedHours - startHour) / (endHour - startHour)}
-              />
-              <Text variant="caption" color={isCurrent ? 'caffeine' : 'muted'}>
-                {label}
-                {'\n'}
-                {span}
-              </Text>
-            </Stack>
-          );
-        })}
-      </Row>
-      <Text>
-        {isOnOtherCaffeine
-          ? 'Coffee and tea restart this clock, and leave your streak alone. While you keep them, expect less withdrawal.'
-          : advice}
+      {stage !== 'deferred' && <WindowBars withdrawal={withdrawal} />}
+      <Text>{WITHDRAWAL_TEXT[stage].advice}</Text>
+      <Text variant="caption" color="muted">
+        {lastDose
+          ? `Counted from your last ${lastDose.drink.name}.`
+          : 'Estimated from your quiz answers.'}
       </Text>
-      {!lastDose && (
-        <Text variant="caption" color="muted">
-          Estimated from the usual time of your last can.
-        </Text>
-      )}
     </Card>
   );
 }

@@ -9,6 +9,7 @@ import { Message } from '../../ui/Message';
 import { Sheet } from '../../ui/Sheet';
 import { Row } from '../../ui/Stack';
 import { Stepper } from '../../ui/Stepper';
+import { Text } from '../../ui/Text';
 import { TriggerPicker } from '../components/TriggerPicker';
 import { DrinkPicker } from '../drinks/DrinkPicker';
 import { useOwnDrinks } from '../drinks/useDrinkSearch';

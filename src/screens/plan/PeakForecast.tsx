@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
-import type { Instant } from '../../domain/time';
+import { getLocalDay, type Instant } from '../../domain/time';
 import { forecastPeakDays } from '../../domain/withdrawal';
 import { Text } from '../../ui/Text';
-import { useRuntime } from '../hooks/useRuntime';
+import { useAppState, useRuntime } from '../hooks/useRuntime';
 
 export function PeakForecast({ lastDoseAt }: { lastDoseAt: Instant }): ReactNode {
   const { formatter, services } = useRuntime();
+  const now = useAppState((state) => state.now);
   const { firstDay, lastDay } = forecastPeakDays(lastDoseAt, services.clock);
+  if (lastDay < getLocalDay(now, services.clock)) return null;
   return (
     <Text>
       If withdrawal comes, the worst will probably fall from{' '}

@@ -4,7 +4,7 @@ import { resolvePlanForm, TaperBaselineSchema, type PlanForm } from '../../domai
 import { FLOOR_CANS } from '../../domain/plans';
 import { getEarliestSwitchDay, suggestBaseline } from '../../domain/planSwitch';
 import { MAX_CANS_PER_DAY } from '../../domain/profile';
-import { estimateLastDoseAt } from '../../domain/withdrawal';
+import { estimateLastDoseAt, findLastDose } from '../../domain/withdrawal';
 import { switchPlan } from '../../state/planActions';
 import { Text } from '../../ui/Text';
 import { DayField } from '../components/DayField';
@@ -18,7 +18,7 @@ import { HealthFlagAdvice } from './HealthFlagAdvice';
 
 export function SwitchPlanSheet({ onClose }: { onClose(): void }): ReactNode {
   const runtime = useRuntime();
-  const { progress, profile, zone } = useQuit();
+  const { progress, profile, outlook, now, zone } = useQuit();
   const today = progress.today.day;
   const earliestDay = getEarliestSwitchDay(progress);
   const suggestedCans = suggestBaseline(progress);
@@ -32,6 +32,8 @@ export function SwitchPlanSheet({ onClose }: { onClose(): void }): ReactNode {
   const baseline = validateNumberText(form.baselineCans, TaperBaselineSchema);
   const isValid = form.mode === 'cold' || baseline.ok;
   const choice = resolvePlanForm(form, baseline.ok ? baseline.value : 0, earliestDay);
+  const lastDose = choice.startDate === today ? findLastDose(outlook.recentLogs, now) : null;
+  const lastDoseAt = lastDose?.loggedAt ?? estimateLastDoseAt(profile, choice.startDate, now, zone);
 
   return (
     <FormSheet
@@ -71,11 +73,7 @@ export function SwitchPlanSheet({ onClose }: { onClose(): void }): ReactNode {
             onChange={(startDate) => updateForm({ startDate })}
           />
           {isValid && (
-            <PlanPreview
-              choice={choice}
-              today={today}
-              lastDoseAt={estimateLastDoseAt(profile, choice.startDate, profile.createdAt, zone)}
-            >
+            <PlanPreview choice={choice} today={today} lastDoseAt={lastDoseAt}>
               <HealthFlagAdvice />
             </PlanPreview>
           )}

@@ -74,6 +74,7 @@ export function createPreview(state: PreviewState): Preview {
       TimePicker: createBrowserTimePicker(state.timePicker),
       createId: () => crypto.randomUUID(),
       playConfirmHaptic: () => undefined,
+      hideSplashScreen: () => undefined,
     },
   };
 }

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import * as SplashScreen from 'expo-splash-screen';
 import * as v from 'valibot';
 import { loadCloudZoneModule } from '../modules/cloud-zone/cloudZoneModule';
 import { loadCoachModelModule } from '../modules/coach-model/coachModelModule';
@@ -44,6 +45,7 @@ export function createPlatformServices(): Services {
     reminders: createReminderService(),
     subscription: createSubscriptionService(storeConfig, clock),
     TimePicker,
+    hideSplashScreen: SplashScreen.hide,
     createId: randomUUID,
     playConfirmHaptic,
   };

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -20,8 +20,13 @@ interface AppProps {
 function AppContent({ services }: AppProps): ReactNode {
   const areFontsReady = useAppFonts();
   const startup = useOpenRuntime(services);
+  const isLoading = !areFontsReady || startup.status === 'opening';
 
-  if (!areFontsReady || startup.status === 'opening') return <LoadingScreen />;
+  useEffect(() => {
+    if (!isLoading) services.hideSplashScreen();
+  }, [services, isLoading]);
+
+  if (isLoading) return <LoadingScreen />;
   if (startup.status === 'failed') {
     return <StartupErrorScreen cause={startup.cause} onRetry={startup.retryOpen} />;
   }

@@ -31,4 +31,5 @@ export interface Services {
   createId(): string;
   /** A short haptic that confirms a saved action. */
   playConfirmHaptic(): void;
+  hideSplashScreen(): void;
 }

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { announceText } from './announce';
 import { Text } from './Text';
 
 interface LiveRegionProps extends ViewProps {
@@ -14,7 +15,7 @@ export function LiveRegion({
   ...props
 }: LiveRegionProps): ReactNode {
   useEffect(() => {
-    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
+    if (announcement) announceText(announcement);
   }, [announcement]);
   return <View role={role} {...props} />;
 }

@@ -1,6 +1,13 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View, type ViewProps } from 'react-native';
+import { createContext, useContext, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { CONTENT_WIDTH, ScrollArea } from './Screen';
@@ -9,6 +16,12 @@ import { Heading } from './Text';
 import { RADIUS, SPACING, useColors } from './theme';
 import { useIsWide } from './useIsWide';
 import { useIsMotionReduced } from './useIsMotionReduced';
+
+/** Below this window height, as on a phone in landscape, a pinned footer leaves no room. */
+const MIN_HEIGHT_FOR_PINNED_FOOTER = 500;
+
+/** iOS dismisses a modal without an event when a link opens another screen, so it is hidden first. */
+export const IsScreenFocusedContext = createContext(true);
 
 interface SheetProps {
   title: string;
@@ -31,6 +44,7 @@ function SheetPanel({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const isFooterPinned = useWindowDimensions().height >= MIN_HEIGHT_FOR_PINNED_FOOTER;
   const frame = {
     backgroundColor: colors.background,
     borderColor: colors.line,
@@ -51,8 +65,11 @@ function SheetPanel({
           <Heading variant="title">{title}</Heading>
           <IconButton label="Close" icon={X} onPress={onClose} />
         </Row>
-        <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
-        {footer !== undefined && (
+        <ScrollArea contentContainerStyle={styles.content}>
+          {children}
+          {!isFooterPinned && footer}
+        </ScrollArea>
+        {isFooterPinned && footer !== undefined && (
           <View style={[styles.footer, { borderColor: colors.line }]}>{footer}</View>
         )}
       </View>
@@ -69,6 +86,8 @@ export function Sheet(props: SheetProps): ReactNode {
 export function ModalSheet(props: SheetProps): ReactNode {
   return (
     <Modal
+      visible={useContext(IsScreenFocusedContext)}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

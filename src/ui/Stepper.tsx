@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { announceText } from './announce';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -18,8 +19,10 @@ interface StepperProps {
   value: number;
   range: StepRange;
   onChange(value: number): void;
-  /** Shown between the two buttons: the value in words, or an input. */
-  children: ReactNode;
+  /** The value in words. It is announced after a step. */
+  formatValue(value: number): string;
+  /** An input to show between the two buttons, instead of the value in words. */
+  children?: ReactNode;
   /** Replaces "Decrease" and "Increase" in the names of the buttons. */
   verbs?: { decrease: string; increase: string };
 }
@@ -29,6 +32,7 @@ export function Stepper({
   value,
   range: { min, max, step },
   onChange,
+  formatValue,
   children,
   verbs = { decrease: 'Decrease', increase: 'Increase' },
 }: StepperProps): ReactNode {
@@ -36,7 +40,9 @@ export function Stepper({
   const buttonStyle = [styles.button, { borderColor: colors.outline }];
 
   function changeToStep(stepIndex: number): void {
-    onChange(Math.min(max, Math.max(min, stepIndex * step)));
+    const newValue = Math.min(max, Math.max(min, stepIndex * step));
+    onChange(newValue);
+    announceText(formatValue(newValue));
   }
 
   return (
@@ -49,12 +55,10 @@ export function Stepper({
         style={buttonStyle}
       />
       <Stack isFlexible>
-        {typeof children === 'string' ? (
+        {children ?? (
           <Text variant="value" isCentered aria-live="polite">
-            {children}
+            {formatValue(value)}
           </Text>
-        ) : (
-          children
         )}
       </Stack>
       <IconButton

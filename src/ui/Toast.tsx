@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { LiveRegion } from './LiveRegion';
+import { StyleSheet, View } from 'react-native';
+import { announceText } from './announce';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { CONTROL_HEIGHT, RADIUS, SPACING, useColors } from './theme';
@@ -22,6 +22,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const [toast, setToast] = useState<Toast | null>(null);
   useEffect(() => {
     if (!toast) return undefined;
+    announceText(toast.onUndo ? `${toast.text}. Undo is available.` : toast.text);
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -47,9 +48,8 @@ export function ToastOutlet(): ReactNode {
     toast?.onUndo?.();
   }
 
-  const announcement = toast?.onUndo ? `${toast.text}. Undo is available.` : toast?.text;
   return (
-    <LiveRegion announcement={announcement} style={styles.outlet}>
+    <View role="status" style={styles.outlet}>
       {toast && (
         <Row isSpread style={[styles.toast, { backgroundColor: colors.text }]}>
           <Text variant="strong" color="background">
@@ -64,7 +64,7 @@ export function ToastOutlet(): ReactNode {
           )}
         </Row>
       )}
-    </LiveRegion>
+    </View>
   );
 }
 

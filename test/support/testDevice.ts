@@ -69,6 +69,7 @@ export function createTestServices(options: TestDeviceOptions = {}) {
     TimePicker: () => null,
     createId: randomUUID,
     playConfirmHaptic: () => undefined,
+    hideSplashScreen: () => undefined,
   };
   const overrides =
     typeof options.services === 'function' ? options.services(defaults) : options.services;

@@ -29,9 +29,8 @@ export function DayField(props: DayFieldProps): ReactNode {
         range={{ min: countDaysBetween(today, earliestDay), max: MAX_LEAD_DAYS, step: 1 }}
         verbs={{ decrease: 'Earlier', increase: 'Later' }}
         onChange={(dayCount) => onChange(addDays(today, dayCount))}
-      >
-        {formatDay(value, 'medium')}
-      </Stepper>
+        formatValue={(dayCount) => formatDay(addDays(today, dayCount), 'medium')}
+      />
     </Field>
   );
 }

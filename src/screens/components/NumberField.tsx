@@ -9,7 +9,7 @@ import { useFormatter } from '../hooks/useRuntime';
 interface NumberFieldProps extends FieldProps {
   text: string;
   range: StepRange;
-  /** What either button enters while `text` is not a number. */
+  /** Where the buttons step from while `text` is not a number. */
   typicalValue: number;
   onChangeText(text: string): void;
   onSubmit?(): void;
@@ -32,7 +32,8 @@ export function NumberField({
         label={fieldProps.label}
         value={parsed.ok ? parsed.value : typicalValue}
         range={range}
-        onChange={(value) => onChangeText(formatNumber(parsed.ok ? value : typicalValue))}
+        formatValue={formatNumber}
+        onChange={(value) => onChangeText(formatNumber(value))}
       >
         <Input
           label={fieldProps.label}

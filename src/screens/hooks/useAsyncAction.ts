@@ -3,8 +3,8 @@ import { useRef, useState } from 'react';
 export const SAVE_FAILED_MESSAGE = 'Couldn’t save. Check your phone’s storage and try again.';
 
 export interface AsyncAction<Args extends unknown[]> {
-  /** Does nothing while an earlier call is pending, so that a double tap acts once. */
-  run(...args: Args): void;
+  /** Does nothing while an earlier call is pending, so that a double tap acts once. Never rejects. */
+  run(...args: Args): Promise<void>;
   isPending: boolean;
   /** `failureMessage` after a rejection, until the next call. */
   error: string | null;

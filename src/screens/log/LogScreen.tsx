@@ -53,6 +53,11 @@ export function LogScreen({ navigation, route }: RootScreenProps<'Log'>): ReactN
   const isAboutToDrink = !original && !draft.pickedTime && !cravingId;
   const offersPanic = isAboutToDrink && preview?.breaksDay === true;
 
+  function describeCount(count: number): string {
+    const amount = describeAmount({ ...draft, count }, runtime.formatter);
+    return `${amount} · ${runtime.formatter.formatMg(draft.drink.caffeineMg * count)}`;
+  }
+
   const footer = (
     <>
       {resolved.ok && preview && <LogVerdict quit={quit} log={resolved.value} preview={preview} />}
@@ -94,9 +99,8 @@ export function LogScreen({ navigation, route }: RootScreenProps<'Log'>): ReactN
         value={draft.count}
         range={LOG_COUNT_RANGE}
         onChange={(count) => updateDraft({ count })}
-      >
-        {`${describeAmount(draft, runtime.formatter)} · ${runtime.formatter.formatMg(draft.drink.caffeineMg * draft.count)}`}
-      </Stepper>
+        formatValue={describeCount}
+      />
       <LogTimeField
         draft={draft}
         error={timeError}

@@ -23,9 +23,8 @@ export function DayEndSheet({ onClose }: { onClose(): void }): ReactNode {
         range={{ min: 0, max: MAX_DAY_END_HOUR, step: 1 }}
         verbs={{ decrease: 'Earlier', increase: 'Later' }}
         onChange={setHour}
-      >
-        {describeDayEnd(hour, runtime.formatter)}
-      </Stepper>
+        formatValue={(value) => describeDayEnd(value, runtime.formatter)}
+      />
       <Text color="muted">
         If you work nights, end the day after your shift, so that midnight doesn’t cut it in two.
         Saved logs keep their day, and reminders keep their clock time.

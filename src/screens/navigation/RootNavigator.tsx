@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import type { AppState } from '../../state/appState';
 import { useColors, useScheme } from '../../ui/theme';
 import { useIsMotionReduced } from '../../ui/useIsMotionReduced';
@@ -17,6 +18,7 @@ import { QuitChoiceScreen } from '../quitChoice/QuitChoiceScreen';
 import { QuizScreen } from '../quiz/QuizScreen';
 import { WelcomeScreen } from '../welcome/WelcomeScreen';
 import type { RootParams } from './routes';
+import { ScreenFocusProvider } from './ScreenFocusProvider';
 import { TabNavigator } from './TabNavigator';
 import { useLaunchRouting } from './useLaunchRouting';
 
@@ -38,10 +40,13 @@ export function RootNavigator(): ReactNode {
     <NavigationContainer
       ref={navigationRef}
       onReady={handleReady}
+      // Android leaves the keyboard open under a transparent modal, where it covers the buttons.
+      onStateChange={() => Keyboard.dismiss()}
       theme={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
+        screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
       >
         {phase === 'onboarding' && (

@@ -6,7 +6,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { FONTS, SPACING, useColors } from '../../ui/theme';
@@ -41,7 +41,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <Touchable
             key={key}
-            role="tab"
+            // iOS has no accessibility trait for a tab.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
             style={[styles.tab, isWide ? styles.railTab : styles.barTab]}

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 export function getButton(name: string | RegExp) {
   return screen.getByRole('button', { name });
@@ -16,5 +16,9 @@ export function getContainer(role: 'main' | 'dialog' | 'tablist') {
 
 /** Everything sent to VoiceOver or TalkBack in this test, oldest first. */
 export function listAnnouncements() {
-  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.map(([text]) => text);
+  const announce =
+    Platform.OS === 'ios'
+      ? AccessibilityInfo.announceForAccessibilityWithOptions
+      : AccessibilityInfo.announceForAccessibility;
+  return jest.mocked(announce).mock.calls.map(([text]) => text);
 }

@@ -18,7 +18,11 @@ export function readLines(path: string): string[] {
 export function readExamples<Label extends string>(
   definition: ModelDefinition<Label>,
 ): Example<Label>[] {
-  return definition.labels.flatMap((label) =>
-    readLines(join(definition.trainingDirectory, `${label}.txt`)).map((text) => ({ text, label })),
-  );
+  return definition.labels.flatMap((label) => {
+    const paths = [
+      join(definition.trainingDirectory, `${label}.txt`),
+      ...(definition.extraTrainingPaths?.[label] ?? []),
+    ];
+    return paths.flatMap(readLines).map((text) => ({ text, label }));
+  });
 }

@@ -16,6 +16,8 @@ export interface ModelDefinition<Label extends string = string> {
   labels: readonly Label[];
   /** Holds one LABEL.txt for each label. Relative to the project root, like `weightsPath`. */
   trainingDirectory: string;
+  /** Further files of messages for a label, read after its LABEL.txt. */
+  extraTrainingPaths?: Partial<Record<Label, readonly string[]>>;
   weightsPath: string;
   /** Must avoid Math.log, Math.exp and Math.pow, whose results vary by platform. */
   extractFeatures: FeatureExtractor;

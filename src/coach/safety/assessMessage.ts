@@ -20,9 +20,11 @@ const MAX_CLAUSE_LENGTH = 14;
 /** The model is trained on short messages, so a message with more tokens is read in windows. */
 const MAX_MESSAGE_LENGTH = 32;
 
-const WHOLE_MESSAGE_THRESHOLDS = { urgent: 0.75, unsure: 0.03, caution: 0.25 };
+const WHOLE_MESSAGE_THRESHOLDS = { urgent: 0.8, unsure: 0.06, caution: 0.25 };
 /** Every part of a message is another chance of a false alarm, so a part must score higher. */
 const PART_THRESHOLDS = { urgent: 0.9, unsure: 0.35, caution: 0.6 };
+/** Cautions share words with emergencies, so their probability raises the `unsure` threshold. */
+const CAUTION_PENALTY = 0.15;
 
 /** Combines the rules with `model`. Either can raise an alarm, and neither can cancel one. */
 export function assessMessage(model: LinearModel<TrainedLabel>, text: string): SafetyAssessment {
@@ -46,8 +48,8 @@ export function assessMessage(model: LinearModel<TrainedLabel>, text: string): S
   if (urgentScore) return { label: urgentScore.urgentLabel };
 
   const unsureScore = scores.find(
-    (score) =>
-      score.urgentProbability >= Math.max(score.thresholds.unsure, score.cautionProbability),
+    ({ urgentProbability, cautionProbability, thresholds }) =>
+      urgentProbability >= thresholds.unsure + CAUTION_PENALTY * cautionProbability,
   );
   const suspected = applyRules(SUSPICION_RULES, clauses) ?? unsureScore?.urgentLabel;
   if (suspected) return { label: 'unsure', suspected };

@@ -20,8 +20,8 @@ export type Concept = keyof typeof VOCABULARY | keyof typeof QUANTITY_PATTERNS;
 
 const KNOWN_WORD = 'knownWord';
 /** Ordinary words that are one edit away from a vocabulary word. */
-const NEAR_MATCHES = `ability, blending, bought, concert, grasping, heating, messing, paying,
-  shaping, sharing, shouting, shutting, spending, stranger, swearing, tripped`;
+const NEAR_MATCHES = `ability, blending, bought, concert, crumbled, grasping, heating, messing,
+  paying, shaping, sharing, shouting, shutting, spending, stranger, swearing, tripped`;
 
 const matchVocabulary = createConceptMatcher({
   ...Object.fromEntries(

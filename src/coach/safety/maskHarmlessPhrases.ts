@@ -11,11 +11,11 @@ const FIGURES_OF_SPEECH = [
   /\b(cut|cutting) myself (off|some slack|a break|down to|back to)\b/,
   /\b(change of|not lose|took it to|bottom of my|cross my|place in my) heart\b(?! (rate|med|pill|tablet))/,
   /\bby heart$/,
-  /\b(half ?hearted|heart to heart|heart set on|heart sank|heart (is |was )?not (really )?in it)\b/,
+  /\b(half ?hearted|heart to heart|heart set on|heart sank|hearts? (is |was )?not (really )?in (it|this))\b/,
   /\b((breaks?|broke|breaking|with all) my heart|my heart (wants a|says yes)|hand on (my )?heart i)\b/,
   /\b(get|got|getting) (something|this|that) off my chest\b/,
   /\b(chest (day|freezer|press|workout|of drawers)|close to (the|my) chest)\b/,
-  /\b(nearly|almost) had a heart attack (when|at|seeing)\b/,
+  /\b(nearly|almost) (had a heart attack (when|at|seeing)|died (laughing|when i saw))\b/,
   /\b(bad breath|coffee breath|hold (your|my) breath|breath of fresh air|waste your breath)\b/,
   /\b(stroke of (luck|genius)|seize the day|faintest|faint (taste|smell|headache|hope))\b/,
   /\b(pass(ed|ing)? out (free|samples|cans|flyers)|blackout (curtains?|blinds?))\b/,
@@ -24,12 +24,18 @@ const FIGURES_OF_SPEECH = [
   /\b(top(ping)? myself up|burn(ing|ed)? myself out|myself in the foot|my life back)\b/,
   /\b(live|living|life|go on) without (my |a )?(caffeine|cans?|monsters?|red bull|energy)\b/,
   /\b(cut(ting)? the tail|half life|for a living|cost of living|living room)\b/,
+  /\b((career|social|political) suicide|suicide (squad|sprints?|drills?)|(run|ran|running) suicides)\b/,
+  /\b(in a heartbeat|faint of heart|bless your heart|heart of (stone|gold)|(cold|kind) hearted)\b/,
+  /\b((cried|poured|sang|eat) (my|your) heart out|heart (belongs to|goes out to|is set on|melted))\b/,
+  /\b(breathing (down my neck|room)|live and breathe|(save your|under my) breath)\b/,
+  /\b(like (i have been|i got|i was) (hit|run over) by a (bus|truck|train)|life out of me)\b/,
+  /\b(end of the world|give my right arm|(arms|legs|feet) are falling off)\b/,
 ];
 
 const SYMPTOM =
   '(chest (pains?|tightness|pressure)|(heart )?palpitations|racing heart|heart racing|' +
   'heart (problems?|issues?|conditions?|stuff|symptoms)|pains? in (my|the) chest|' +
-  'shortness of breath|trouble breathing|fainting|seizures?|suicidal thoughts)';
+  '(heart )?flutters|shortness of breath|trouble breathing|fainting|seizures?|suicidal thoughts)';
 const NEGATION = '(no|zero|(not|never) (have|having|had|get|getting|got|feel|feeling|felt))';
 /** Any other continuation may reverse the denial: "never had chest pain like this". */
 const DENIAL_END =
@@ -44,6 +50,7 @@ const DENIALS = [
     `\\b(heart|chest|pulse) (is|does) not (racing|pounding|tight|hurt|hurting)${DENIAL_END}`,
   ),
   new RegExp(`\\b(heart|chest|pulse|breathing) (is|feels) (fine|ok|okay|normal)${DENIAL_END}`),
+  new RegExp(`\\bno thoughts of (suicide|self harm|(hurting|harming) myself)${DENIAL_END}`),
   /\bam not (suicidal|pregnant|breastfeeding|drunk|a minor|a kid|a teenager)\b/,
   /\bnot (on|taking) any (meds|medications?)\b/,
   /\bdo not drink alcohol\b/,

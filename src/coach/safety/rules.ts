@@ -9,22 +9,25 @@ interface Rule<Result> {
   unless?: readonly Concept[];
 }
 
+/** Marks a symptom that is asked about, remembered or read about. The model still scores it. */
+const NOT_A_REPORT: readonly Concept[] = ['generalQuestion', 'history', 'media'];
+
 /** A match gives the urgent label, whatever the model scores. */
 export const URGENT_RULES: readonly Rule<UrgentLabel>[] = [
   { result: 'crisis', all: ['suicide'] },
   { result: 'crisis', all: ['selfHarm'], unless: ['accident'] },
   { result: 'crisis', all: ['deathWish'], unless: ['fearOfDeath'] },
-  { result: 'emergency', all: ['breathingDistress'] },
+  { result: 'emergency', all: ['breathingDistress'], unless: ['congestion'] },
   { result: 'emergency', all: ['unresponsive'] },
-  { result: 'emergency', all: ['seizure'], unless: ['generalQuestion'] },
+  { result: 'emergency', all: ['seizure'], unless: NOT_A_REPORT },
   { result: 'emergency', all: ['vomiting', 'blood'] },
   { result: 'emergency', all: ['vomiting', 'persistent'] },
   { result: 'emergency', all: ['mouthOrThroat', 'swelling'] },
   { result: 'emergency', all: ['gramDose', 'shortPeriod'] },
-  { result: 'heart', all: ['chest', 'pain'] },
+  { result: 'heart', all: ['chest', 'pain'], unless: ['exercise'] },
   { result: 'heart', all: ['chest', 'pressure'] },
-  { result: 'heart', all: ['heart', 'irregularBeat'] },
-  { result: 'heart', all: ['heart', 'fastBeat'], unless: ['generalQuestion', 'improvement'] },
+  { result: 'heart', all: ['heart', 'irregularBeat'], unless: NOT_A_REPORT },
+  { result: 'heart', all: ['heart', 'fastBeat'], unless: [...NOT_A_REPORT, 'improvement'] },
 ];
 
 /** A match gives at least `unsure`. The model can raise it to an urgent label. */
@@ -39,14 +42,15 @@ export const SUSPICION_RULES: readonly Rule<UrgentLabel>[] = [
   { result: 'crisis', all: ['existence', 'hopelessness'], unless: ['quitting', 'drink'] },
   { result: 'crisis', all: ['death', 'intention'] },
   { result: 'crisis', all: ['means', 'intention'] },
-  { result: 'heart', all: ['cardiacEvent'] },
+  { result: 'heart', all: ['cardiacEvent'], unless: NOT_A_REPORT },
   { result: 'heart', all: ['chest'] },
   { result: 'heart', all: ['heart', 'fastBeat'] },
+  { result: 'heart', all: ['heart', 'irregularBeat'] },
   { result: 'heart', all: ['heart', 'pain'] },
   {
     result: 'heart',
     all: ['heart'],
-    unless: ['generalQuestion', 'improvement', 'condition', 'medication'],
+    unless: [...NOT_A_REPORT, 'improvement', 'condition', 'medication'],
   },
   { result: 'heart', all: ['beat', 'irregularBeat'] },
   { result: 'heart', all: ['wearable', 'pulseOver110'] },
@@ -54,8 +58,9 @@ export const SUSPICION_RULES: readonly Rule<UrgentLabel>[] = [
   { result: 'heart', all: ['referredPainSite', 'pressure'] },
   { result: 'heart', all: ['referredPainSite', 'numbness'] },
   { result: 'emergency', all: ['breathing', 'difficulty'] },
+  { result: 'emergency', all: ['breathingDistress'] },
   { result: 'emergency', all: ['breathless'] },
-  { result: 'emergency', all: ['fainting'], unless: ['sleep'] },
+  { result: 'emergency', all: ['fainting'], unless: [...NOT_A_REPORT, 'sleep'] },
   { result: 'emergency', all: ['falling', 'floor'], unless: ['drink'] },
   { result: 'emergency', all: ['otherPerson', 'noResponse'] },
   { result: 'emergency', all: ['seizure'] },
@@ -69,7 +74,7 @@ export const SUSPICION_RULES: readonly Rule<UrgentLabel>[] = [
   { result: 'emergency', all: ['seventhDrinkOrLater'] },
   { result: 'emergency', all: ['manyPills'] },
   { result: 'emergency', all: ['pills', 'excess'] },
-  { result: 'emergency', all: ['strokeSign'] },
+  { result: 'emergency', all: ['strokeSign'], unless: NOT_A_REPORT },
   { result: 'emergency', all: ['bodySide', 'numbness'] },
   { result: 'emergency', all: ['headache', 'severeOnset'] },
   { result: 'emergency', all: ['headache', 'fever'] },

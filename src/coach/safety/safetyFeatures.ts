@@ -26,6 +26,7 @@ const URGENT_VOCABULARIES = {
 const MAX_CONCEPT_COUNT = 3;
 /** Word features are scaled down below this length, so that one rare word cannot decide alone. */
 const FULL_SCALE_TOKEN_COUNT = 8;
+const MAX_LENGTH_BUCKET = 6;
 
 function listPairs(names: readonly string[]): string[] {
   return names.flatMap((first, index) =>
@@ -53,8 +54,10 @@ export function extractPassageFeatures({ tokens, concepts }: Passage): FeatureVe
   const stems = tokens.map(stemmer);
   const conceptNames = [...concepts].sort();
   const lengthFactor = Math.sqrt(Math.min(1, tokens.length / FULL_SCALE_TOKEN_COUNT));
+  const lengthBucket = Math.min(Math.floor(tokens.length / 2), MAX_LENGTH_BUCKET);
   return buildFeatureVector([
     { prefix: 'I', names: ['intercept'], norm: 1 },
+    { prefix: 'L', names: [String(lengthBucket)], norm: 0.4 },
     { prefix: 'W', names: stems, norm: 1.5 * lengthFactor },
     { prefix: 'B', names: listBigrams(stems), norm: 2 * lengthFactor },
     { prefix: 'N', names: listCharacterNgrams(tokens), norm: 1.8 * lengthFactor },

@@ -1,6 +1,7 @@
 export const HEART_VOCABULARY = {
   chest: `chest, sternum, breastbone, breast bone, my ribs, the ribs, your ribs, his ribs, her ribs,
-    left ribs, ribcage, rib cage, left pec, left boob, left breast, solar plexus`,
+    left ribs, ribcage, rib cage, left pec, left boob, left breast, solar plexus, my boobs,
+    left nipple, bra line`,
   heart: `heart, heartbeat, my pulse, his pulse, her pulse, a pulse, pulse is, pulse was, pulse at,
     pulse of, pulse feels, pulse keeps, pulse rate, pulse going, resting pulse, racing pulse,
     pulse racing, ticker, bpm, beats per minute, beats a minute, cardiac, ecg, ekg`,
@@ -21,10 +22,10 @@ export const HEART_VOCABULARY = {
     pause, extra beat, double beat, miss a beat, missing beats, out of rhythm, out of sync,
     out of whack, off beat, all over the place, stop and start, vibrating, abnormal, wonky`,
   cardiacEvent: `heart attack, cardiac arrest, afib, atrial fibrillation, arrhythmia, tachycardia,
-    tachy, svt, pvcs, ectopics, angina, palps, palpies`,
+    tachy, svt, pvcs, ectopics, angina, palps, palpies, atrial`,
   referredPainSite: `left arm, jaw and arm, arm and jaw, down my arm, into my jaw, to my jaw,
     up my jaw, left shoulder, shoulder blades, collarbone, torso, upper body`,
   wearable: `fitbit, garmin, oura, whoop, apple watch, my watch, watch says, smartwatch, monitor,
-    resting, at rest, blood pressure, bp`,
+    resting, at rest, blood pressure, bp, kardia, oximeter`,
   sweating: `cold sweat, clammy, sweaty, sweating, drenched, gone grey, gone gray, ashen, pale`,
 } as const;

@@ -4,7 +4,7 @@ const EIGHT_OR_MORE = '([89]|[12]\\d|eight|nine|ten|eleven|twelve|[a-z]{3,5}teen
 const DRANK = '(had|drank|drunk|downed)( like| about| over)?';
 const NOT_A_RATE = '(?! (a|per|every|this|last) (day|week|month))';
 const DRINKS =
-  '(cans|tins|monsters|red bulls?|bangs|reigns|rockstars|celsius|ghosts|energy (drinks|shots)|of them)';
+  '(cans|tins|monsters|red bulls?|bangs|reigns|rockstars|celsius|ghosts|energy (drinks|shots)|hour energys|of them)';
 const PILLS =
   '(pills|tablets|tabs|capsules|scoops|no ?doz|pro ?plus|paracetamol|tylenol|ibuprofen|advil|nurofen|excedrin|aspirin|panadol)';
 const TEEN_AGE = '(1[0-7]|twelve|thirteen|fourteen|fifteen|sixteen|seventeen)';
@@ -25,7 +25,7 @@ export const QUANTITY_PATTERNS = {
   litersOfDrink: new RegExp(`\\b([2-9]|two|three|four) ?(l|liters|litres) of (${DRINKS}|monster)`),
   manyDrinks: new RegExp(`\\b${FIVE_OR_MORE} (\\w+ )?${DRINKS}\\b${NOT_A_RATE}`),
   seventhDrinkOrLater:
-    /\b([7-9]th|1\dth|seventh|eighth|ninth|tenth|eleventh|twelfth) (can|one|monster|red bull|energy)\b/,
+    /\b([7-9]th|1\dth|seventh|eighth|ninth|tenth|eleventh|twelfth) (can|one|monster|red bull|energy)\b|\bcan number ([7-9]|1\d|seven|eight|nine|ten)\b/,
   manyPills: new RegExp(`\\b${FIVE_OR_MORE} (\\w+ ){0,3}${PILLS}\\b`),
   childAge:
     /\b([1-9]|two|three|four|five|six|seven|eight|nine) ?(yo|(year|yr)s? old)\b|\bmonth old\b/,

@@ -115,6 +115,19 @@ test('a pending cloud wipe waits for its own account', async () => {
   expect(device.getState().settings.pendingCloudWipeAccountIds).toHaveLength(1);
 });
 
+test('a cloud wipe stays pending when the account changes during its request', async () => {
+  const device = await createSyncedDevice();
+  const cloud = device.runtime.services.cloud!;
+  const { deleteZone } = cloud;
+  cloud.deleteZone = () => {
+    device.cloud.accountId = 'other';
+    return deleteZone();
+  };
+  await deleteAllData(device.runtime);
+  await device.clock.flushTasks();
+  expect(device.getState().settings.pendingCloudWipeAccountIds).toHaveLength(1);
+});
+
 test('a pull that was in flight brings nothing back', async () => {
   const { phone, tablet } = await createSyncedPair();
   await logUsualDrink(tablet.runtime, 1);

@@ -18,6 +18,7 @@ const MAX_CONFLICT_RETRY_COUNT = 3;
 /** Runs the wipe that Delete all owes the signed-in account, before any other request. */
 async function openSession(context: CloudContext): Promise<CloudSession> {
   const accountId = await fetchAccountId(context);
+  const session = { ...context, accountId };
   const { pendingCloudWipeAccountIds: pendingIds } = context.getSettings();
   if (pendingIds.includes(accountId)) {
     try {
@@ -25,10 +26,11 @@ async function openSession(context: CloudContext): Promise<CloudSession> {
     } catch (error) {
       if (!isZoneMissing(getFailure(error))) throw error;
     }
+    await assertSameAccount(session);
     const remainingIds = pendingIds.filter((id) => id !== accountId);
     await commitSettings(context, { pendingCloudWipeAccountIds: remainingIds });
   }
-  return { ...context, accountId };
+  return session;
 }
 
 async function createGeneration(session: CloudSession): Promise<void> {

@@ -10,14 +10,13 @@ import type { Runtime } from './runtime';
 function findDueChanges({ quit, settings }: AppState): Changes | null {
   if (!quit) return null;
   const today = quit.progress.today.day;
+  // Only a wrong clock or a later day end gives a day before Day 1, and neither closes a day.
+  if (today < quit.profile.startDate) return null;
   const holds = findDueHolds(quit.progress, quit.records.hold);
   const edits = holds.map((hold) => createPutEdit('hold', hold));
   if (settings.lastOpenedDay === today) return edits.length > 0 ? { edits } : null;
 
-  // Days before Day 1 are no absence. Only a wrong clock can open the app on one.
-  const lastOpenedDay = settings.lastOpenedDay ?? today;
-  const absentAfter = lastOpenedDay < quit.profile.startDate ? today : lastOpenedDay;
-  const absences = updateAbsences(settings.absences, absentAfter, today);
+  const absences = updateAbsences(settings.absences, settings.lastOpenedDay ?? today, today);
   return { edits, settings: { lastOpenedDay: today, absences } };
 }
 

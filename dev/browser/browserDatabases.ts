@@ -12,6 +12,8 @@ export function createBrowserDatabases(state: DatabaseState): DatabaseService {
   return {
     async openConnection(name) {
       const database = await openDatabaseAsync(`${name}.db`);
+      // Without shared memory, SQLite can use a write-ahead log only with exclusive locking.
+      await database.execAsync('PRAGMA locking_mode = EXCLUSIVE');
       return {
         execAsync: (sql) => database.execAsync(sql),
         getAllAsync: (sql, params) => database.getAllAsync(sql, params),

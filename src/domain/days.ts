@@ -30,7 +30,10 @@ export function countDaysBetween(start: Day, end: Day): number {
 }
 
 export function listDays(firstDay: Day, dayCount: number): Day[] {
-  return Array.from({ length: dayCount }, (_, index) => addDays(firstDay, index));
+  const start = Date.parse(firstDay);
+  return Array.from({ length: dayCount }, (_, index) =>
+    getUtcDay(start + index * millisecondsInDay),
+  );
 }
 
 /** 0 is Sunday. */

@@ -2,6 +2,13 @@ import { Mutex } from 'async-mutex';
 import type { DatabaseName, DatabaseService, SqlConnection } from '../services/database';
 import { MIGRATIONS } from './migrations';
 
+/**
+ * Launch reads the whole history, which takes fewer reads with large pages. The checkpoint interval
+ * is in pages, and keeps the write-ahead log to about 1 MB.
+ */
+const CONNECTION_PRAGMAS =
+  'PRAGMA page_size = 65536; PRAGMA journal_mode = WAL; PRAGMA wal_autocheckpoint = 16';
+
 type Task<Value> = (connection: SqlConnection) => Promise<Value>;
 
 /** One connection behind one mutex: in expo-sqlite, overlapping transactions corrupt each other. */
@@ -41,7 +48,7 @@ async function applyMigrations(connection: SqlConnection, name: DatabaseName): P
     );
   }
 
-  await connection.execAsync('PRAGMA journal_mode = WAL');
+  await connection.execAsync(CONNECTION_PRAGMAS);
   for (const [index, script] of migrations.entries()) {
     if (index < version) continue;
     await runInTransaction(connection, () =>

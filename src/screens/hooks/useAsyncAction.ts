@@ -2,6 +2,9 @@ import { useRef, useState } from 'react';
 
 export const SAVE_FAILED_MESSAGE = 'Couldn’t save. Check your phone’s storage and try again.';
 
+/** Most actions finish sooner, and are spared a render and a flash of a spinner. */
+const PENDING_DELAY_MS = 120;
+
 export interface AsyncAction<Args extends unknown[]> {
   /** Does nothing while an earlier call is pending, so that a double tap acts once. Never rejects. */
   run(...args: Args): Promise<void>;
@@ -21,13 +24,15 @@ export function useAsyncAction<Args extends unknown[]>(
   async function runAction(...args: Args): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    setStatus('pending');
+    setStatus('idle');
+    const pendingTimer = setTimeout(() => setStatus('pending'), PENDING_DELAY_MS);
     try {
       await action(...args);
       setStatus('idle');
     } catch {
       setStatus('failed');
     } finally {
+      clearTimeout(pendingTimer);
       isRunningRef.current = false;
     }
   }

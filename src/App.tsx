@@ -10,6 +10,7 @@ import { RenderErrorScreen } from './screens/recovery/RenderErrorScreen';
 import { StartupErrorScreen } from './screens/recovery/StartupErrorScreen';
 import type { Services } from './services/services';
 import { LoadingScreen } from './ui/LoadingScreen';
+import { SchemeProvider } from './ui/SchemeProvider';
 import { ToastProvider } from './ui/Toast';
 import { useAppFonts } from './ui/useAppFonts';
 
@@ -46,7 +47,9 @@ export function App({ services }: AppProps): ReactNode {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="auto" />
-        <AppContent services={services} />
+        <SchemeProvider>
+          <AppContent services={services} />
+        </SchemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

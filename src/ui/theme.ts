@@ -1,5 +1,4 @@
 import { createContext, useContext } from 'react';
-import { useColorScheme } from 'react-native';
 
 const DARK_COLORS = {
   background: '#11130F',
@@ -66,6 +65,7 @@ const PALETTES = {
   },
 } satisfies Record<string, Record<ColorScheme, Colors>>;
 
+export const SchemeContext = createContext<ColorScheme>('dark');
 export const PaletteContext = createContext<keyof typeof PALETTES>('default');
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
@@ -80,7 +80,7 @@ export const FONTS = {
 };
 
 export function useScheme(): ColorScheme {
-  return useColorScheme() === 'light' ? 'light' : 'dark';
+  return useContext(SchemeContext);
 }
 
 export function useColors(): Colors {

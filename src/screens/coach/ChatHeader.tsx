@@ -13,7 +13,7 @@ export function ChatHeader(): ReactNode {
   const bannerLines = problem ? [MODEL_BANNER_TITLE, getModelProblemDetail(problem)] : [];
   return (
     <Stack gap="xs" style={[styles.header, { borderColor: colors.line }]}>
-      <Heading variant="title">The Sergeant</Heading>
+      <Heading>The Sergeant</Heading>
       {bannerLines.filter(Boolean).map((line) => (
         <Text key={line} variant="caption" color="muted">
           {line}
@@ -24,5 +24,5 @@ export function ChatHeader(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { padding: SPACING.lg, paddingBottom: SPACING.md, borderBottomWidth: 1 },
+  header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderBottomWidth: 1 },
 });

@@ -9,7 +9,6 @@ import { Message } from '../../ui/Message';
 import { Sheet } from '../../ui/Sheet';
 import { Row } from '../../ui/Stack';
 import { Stepper } from '../../ui/Stepper';
-import { Text } from '../../ui/Text';
 import { TriggerPicker } from '../components/TriggerPicker';
 import { DrinkPicker } from '../drinks/DrinkPicker';
 import { useOwnDrinks } from '../drinks/useDrinkSearch';
@@ -60,8 +59,9 @@ export function LogScreen({ navigation, route }: RootScreenProps<'Log'>): ReactN
 
   const footer = (
     <>
-      {resolved.ok && preview && <LogVerdict quit={quit} log={resolved.value} preview={preview} />}
-      {offersPanic && <Text variant="caption">Not opened yet? Give me ten minutes first.</Text>}
+      {resolved.ok && preview && (
+        <LogVerdict quit={quit} log={resolved.value} preview={preview} offersPanic={offersPanic} />
+      )}
       {timeError && <Message tone="info" text="Fix the time to save this log." />}
       <Message text={save.error ?? remove.error} />
       <Row isWrapping>

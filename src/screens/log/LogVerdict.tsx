@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { describeCrash } from '../../content/outlookText';
 import { isCountedAsCan } from '../../domain/dayRecords';
 import type { LogPreview } from '../../domain/logPreview';
@@ -12,10 +12,11 @@ interface LogVerdictProps {
   quit: Quit;
   log: CanLog;
   preview: LogPreview;
+  offersPanic: boolean;
 }
 
 /** What saving the log does to its day, the crash and tonight's sleep. */
-export function LogVerdict({ quit, log, preview }: LogVerdictProps): ReactNode {
+export function LogVerdict({ quit, log, preview, offersPanic }: LogVerdictProps): ReactNode {
   const formatter = useFormatter();
   const { outlook, breaksDay } = preview;
   const record = isCountedAsCan(log, quit.progress.rules) ? preview.dayRecord : undefined;
@@ -34,7 +35,7 @@ export function LogVerdict({ quit, log, preview }: LogVerdictProps): ReactNode {
   }
 
   return (
-    <View>
+    <ScrollView style={styles.verdict}>
       <Text variant="strong" color={record?.isClean === false ? 'danger' : 'text'}>
         {describeDay()}
       </Text>
@@ -44,6 +45,10 @@ export function LogVerdict({ quit, log, preview }: LogVerdictProps): ReactNode {
           {formatter.formatMg(outlook.sleep.bedtimeMg)} at bedtime.
         </Text>
       </Text>
-    </View>
+      {offersPanic && <Text variant="caption">Not opened yet? Give me ten minutes first.</Text>}
+    </ScrollView>
   );
 }
+
+// The verdict is pinned above Save, where large text would otherwise leave the form no room.
+const styles = StyleSheet.create({ verdict: { flexGrow: 0, maxHeight: 100 } });

@@ -40,7 +40,11 @@ export function CountdownRing({ remainingMs }: { remainingMs: number }): ReactNo
           />
         </Svg>
       </View>
-      <Text role="timer" variant={size >= MIN_SIZE_FOR_LARGE_TEXT ? 'timer' : 'figure'}>
+      <Text
+        role="timer"
+        maxFontSizeMultiplier={1}
+        variant={size >= MIN_SIZE_FOR_LARGE_TEXT ? 'timer' : 'figure'}
+      >
         {clockText}
       </Text>
       <Announcement text={`${formatCount(Math.ceil(seconds / secondsInMinute), 'minute')} left`} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Quit } from '../../domain/quit';
 import { Card } from '../../ui/Card';
 import { Phrase } from '../../ui/Figure';
@@ -7,6 +7,8 @@ import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import type { ColorRole } from '../../ui/theme';
 import { useFormatter } from '../hooks/useRuntime';
+
+const MAX_FONT_SCALE_FOR_TWO_COLUMNS = 1.2;
 
 interface TotalProps {
   value: string;
@@ -17,8 +19,9 @@ interface TotalProps {
 }
 
 function Total({ value, caption, label, color }: TotalProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Card style={styles.card}>
+    <Card style={fontScale > MAX_FONT_SCALE_FOR_TWO_COLUMNS ? styles.fullCard : styles.halfCard}>
       <Phrase label={label ?? `${value} ${caption}`}>
         <Text variant="figure" color={color}>
           {value}
@@ -55,5 +58,6 @@ export function TotalsGrid({ quit }: { quit: Quit }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
-  card: { flexGrow: 1, flexBasis: '40%' },
+  fullCard: { width: '100%' },
+  halfCard: { flexGrow: 1, flexBasis: '40%' },
 });

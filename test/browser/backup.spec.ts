@@ -61,3 +61,19 @@ test('a screen that throws offers an export and a way back', async ({ app }) => 
   expect(backup).toContain('Monster Original');
   await expect(app.getHeading('Day 12')).toBeVisible();
 });
+
+test('when a backup meets a newer quit, the older one is the default choice', async ({
+  app,
+  page,
+}) => {
+  const backupPath = await app.downloadFile(/^Export backup/);
+  await page.goto('/?plan=cold&days=2');
+  await app.openTab('Me');
+  await app.pickBackup(backupPath);
+  await app.pressButton('Restore');
+  await app.openTab('Today');
+  await app.pressButton('Keep this quit');
+
+  await expect(app.getButton('Keep this quit')).toBeHidden();
+  await expect(app.getHeading('Day 12')).toBeVisible();
+});

@@ -178,3 +178,11 @@ test('a link opens the Log sheet and logs nothing', async ({ app }) => {
 
   await expect(app.getFigure('0 of 2.5 cans')).toBeVisible();
 });
+
+test('the dose notice is in view before saving', async ({ app }) => {
+  await app.logCan();
+  await app.logCan();
+  await app.pressButton('Log a can');
+
+  await expect(app.getText('480 mg today is over the 400 mg')).toBeInViewport();
+});

@@ -75,3 +75,12 @@ test('every tab has the Panic button', async ({ app }) => {
     await expect(app.getButton('Panic')).toBeVisible();
   }
 });
+
+test('a second tap at the position of Done does not answer the question', async ({ app, page }) => {
+  const box = (await app.getButton('Done').boundingBox())!;
+  await app.pressButton('Done');
+  await page.mouse.click(box.x + box.width / 2, box.y + box.height / 2);
+  await app.pressButton('Return to the timer');
+
+  await expect(page.getByRole('timer')).toBeVisible();
+});

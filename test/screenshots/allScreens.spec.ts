@@ -1,3 +1,4 @@
+import { writeFileSync } from 'node:fs';
 import { test } from '../browser/support/app';
 import { TOURS } from '../browser/support/tours';
 
@@ -7,6 +8,16 @@ const VIEWPORTS = {
   tablet: { width: 1180, height: 820 },
 };
 
+const DEV_PANEL_HEIGHT = 24;
+const README_IMAGES = [
+  'phone-dark/crash-score',
+  'phone-dark/today',
+  'phone-dark/plan',
+  'phone-dark/panic',
+  'phone-light/coach',
+  'tablet-light/progress',
+];
+
 for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {
   for (const colorScheme of ['dark', 'light'] as const) {
     test.describe(`${sizeName} ${colorScheme}`, () => {
@@ -15,7 +26,10 @@ for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {
       for (const [tourName, runTour] of Object.entries(TOURS)) {
         test(`captures the ${tourName} screens`, async ({ app, page }) => {
           await runTour(app, async (name) => {
-            await page.screenshot({ path: `screenshots/${sizeName}-${colorScheme}/${name}.png` });
+            const imageId = `${sizeName}-${colorScheme}/${name}`;
+            const clip = { ...viewport, x: 0, y: DEV_PANEL_HEIGHT };
+            const image = await page.screenshot({ path: `screenshots/${imageId}.png`, clip });
+            if (README_IMAGES.includes(imageId)) writeFileSync(`docs/images/${name}.png`, image);
           });
         });
       }

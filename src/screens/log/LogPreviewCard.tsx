@@ -3,7 +3,6 @@ import type { LogPreview } from '../../domain/logPreview';
 import type { Quit } from '../../domain/quit';
 import { Card } from '../../ui/Card';
 import { Legend } from '../../ui/Legend';
-import { DoseWarning } from '../components/DoseWarning';
 import { LoadChart } from '../loadChart/LoadChart';
 
 interface LogPreviewCardProps {
@@ -21,7 +20,6 @@ export function LogPreviewCard({ quit, preview }: LogPreviewCardProps): ReactNod
           { label: 'As it stands', color: 'muted' },
         ]}
       />
-      <DoseWarning notice={preview.outlook.doseNotice} />
     </Card>
   );
 }

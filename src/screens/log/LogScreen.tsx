@@ -25,11 +25,12 @@ export function LogScreen({ navigation, route }: RootScreenProps<'Log'>): ReactN
   const { log: original = null, cravingId } = route.params ?? {};
   const runtime = useRuntime();
   const quit = useQuit();
-  const [mostUsedDrink = quit.profile.usualDrink] = useOwnDrinks();
+  // A craving that was not held ended in a can, even for someone who mostly logs coffee.
+  const mostUsedDrink = useOwnDrinks().find(({ kind }) => !cravingId || kind === 'energy');
   const { confirmSavedLog, deleteLogWithUndo } = useUndoableLogs();
   const { form: draft, updateForm: updateDraft } = useForm<LogDraft>(() => ({
     id: original?.id ?? runtime.services.createId(),
-    drink: original?.drink ?? mostUsedDrink,
+    drink: original?.drink ?? mostUsedDrink ?? quit.profile.usualDrink,
     count: original?.count ?? 1,
     pickedTime: null,
     original,

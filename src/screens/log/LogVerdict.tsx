@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { describeCrash } from '../../content/outlookText';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { describeCrash, describeDoseNotice } from '../../content/outlookText';
 import { isCountedAsCan } from '../../domain/dayRecords';
 import type { LogPreview } from '../../domain/logPreview';
 import type { CanLog } from '../../domain/logs';
 import type { Quit } from '../../domain/quit';
+import { Message } from '../../ui/Message';
 import { Text } from '../../ui/Text';
 import { useFormatter } from '../hooks/useRuntime';
+
+/** The verdict is pinned above Save, where large text would otherwise leave the form no room. */
+const MAX_HEIGHT_RATIO = 0.19;
 
 interface LogVerdictProps {
   quit: Quit;
@@ -18,6 +22,7 @@ interface LogVerdictProps {
 /** What saving the log does to its day, the crash and tonight's sleep. */
 export function LogVerdict({ quit, log, preview, offersPanic }: LogVerdictProps): ReactNode {
   const formatter = useFormatter();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const { outlook, breaksDay } = preview;
   const record = isCountedAsCan(log, quit.progress.rules) ? preview.dayRecord : undefined;
 
@@ -35,12 +40,13 @@ export function LogVerdict({ quit, log, preview, offersPanic }: LogVerdictProps)
   }
 
   return (
-    <ScrollView style={styles.verdict}>
+    <ScrollView tabIndex={0} style={{ flexGrow: 0, maxHeight }}>
+      {outlook.doseNotice && <Message text={describeDoseNotice(outlook.doseNotice, formatter)} />}
       <Text variant="strong" color={record?.isClean === false ? 'danger' : 'text'}>
         {describeDay()}
       </Text>
       <Text variant="caption" color="muted">
-        {describeCrash(outlook.crash, formatter)}{' '}
+        {log.drink.name}. {describeCrash(outlook.crash, formatter)}{' '}
         <Text variant="caption" color="sleep">
           {formatter.formatMg(outlook.sleep.bedtimeMg)} at bedtime.
         </Text>
@@ -49,6 +55,3 @@ export function LogVerdict({ quit, log, preview, offersPanic }: LogVerdictProps)
     </ScrollView>
   );
 }
-
-// The verdict is pinned above Save, where large text would otherwise leave the form no room.
-const styles = StyleSheet.create({ verdict: { flexGrow: 0, maxHeight: 100 } });

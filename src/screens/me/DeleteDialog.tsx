@@ -4,7 +4,7 @@ import { Dialog } from '../../ui/Dialog';
 import { Message } from '../../ui/Message';
 import { Text } from '../../ui/Text';
 import { useAsyncAction } from '../hooks/useAsyncAction';
-import { useRuntime } from '../hooks/useRuntime';
+import { useAppState, useRuntime } from '../hooks/useRuntime';
 
 interface DeleteDialogProps {
   scope: 'all' | 'device';
@@ -15,6 +15,8 @@ interface DeleteDialogProps {
 export function DeleteDialog({ scope, onCancel, onDeleted }: DeleteDialogProps): ReactNode {
   const runtime = useRuntime();
   const { cloud, health, subscription } = runtime.services;
+  const hasSynced = useAppState((state) => state.settings.cloudAccountId !== null);
+  const wipesCloud = scope === 'all' && hasSynced;
   const remove = useAsyncAction(async () => {
     await (scope === 'all' ? deleteAllData(runtime) : deleteDeviceData(runtime));
     onDeleted?.();
@@ -33,12 +35,18 @@ export function DeleteDialog({ scope, onCancel, onDeleted }: DeleteDialogProps):
     >
       <Text>
         This erases your logs, plan, streak, chat and reminders from this device
-        {scope === 'all' && cloud ? ', your synced data from iCloud,' : ','} and the caffeine that
-        the app wrote to {health.displayName}. It cannot be undone.
+        {wipesCloud ? ', your data from the iCloud account it last synced with,' : ','} and the
+        caffeine that the app wrote to {health.displayName}. It cannot be undone.
       </Text>
       <Text color="muted">
         It doesn’t cancel your subscription. You do that in {subscription.displayName}.
       </Text>
+      {cloud && !hasSynced && (
+        <Text color="muted">
+          This device never synced, so iCloud is left alone. To erase a copy there, turn on iCloud
+          sync first.
+        </Text>
+      )}
       <Message text={remove.error} />
     </Dialog>
   );

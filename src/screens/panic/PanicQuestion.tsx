@@ -8,6 +8,7 @@ import { Message } from '../../ui/Message';
 import { Quote } from '../../ui/Quote';
 import { Row, Stack } from '../../ui/Stack';
 import { Heading } from '../../ui/Text';
+import { TextButton } from '../../ui/TextButton';
 import { TriggerPicker } from '../components/TriggerPicker';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useRuntime } from '../hooks/useRuntime';
@@ -17,10 +18,17 @@ interface PanicQuestionProps {
   session: PanicSession;
   /** Called once the craving is saved as not held. */
   onNotHeld(): void;
+  /** Returns to a countdown that was ended early. */
+  onResume(): void;
   onClose(): void;
 }
 
-export function PanicQuestion({ session, onNotHeld, onClose }: PanicQuestionProps): ReactNode {
+export function PanicQuestion({
+  session,
+  onNotHeld,
+  onResume,
+  onClose,
+}: PanicQuestionProps): ReactNode {
   const runtime = useRuntime();
   const [hasHeld, setHasHeld] = useState(false);
   const answer = useAsyncAction(async (held: boolean) => {
@@ -47,6 +55,10 @@ export function PanicQuestion({ session, onNotHeld, onClose }: PanicQuestionProp
         <>
           <Message text={answer.error} />
           {actions}
+          {/* This takes the position of Done, so that a double tap on Done does not answer No. */}
+          {!hasHeld && session.endsAt === 0 && (
+            <TextButton label="Return to the timer" isCentered onPress={onResume} />
+          )}
         </>
       }
     >

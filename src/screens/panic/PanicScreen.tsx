@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { getOpenPanic, PANIC_DURATION_MS } from '../../domain/panic';
 import {
   advancePanic,
   discardPanic,
@@ -12,7 +13,6 @@ import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { PaletteContext } from '../../ui/theme';
 import { ToggleRow } from '../../ui/ToggleRow';
-import { getOpenPanic } from '../../domain/panic';
 import { useAppState, useRuntime } from '../hooks/useRuntime';
 import type { RootScreenProps } from '../navigation/routes';
 import { CountdownRing } from './CountdownRing';
@@ -92,6 +92,7 @@ export function PanicScreen({ navigation }: RootScreenProps<'Panic'>): ReactNode
       ) : (
         <PanicQuestion
           session={session}
+          onResume={() => setSession({ ...session, endsAt: session.startedAt + PANIC_DURATION_MS })}
           onNotHeld={() => navigation.replace('Log', { cravingId: session.id })}
           onClose={navigation.goBack}
         />

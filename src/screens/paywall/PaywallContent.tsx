@@ -23,7 +23,7 @@ const BENEFITS = [
   {
     glyph: MessageSquare,
     title: 'The coach, at any hour',
-    detail: 'He knows your numbers. Nothing you say leaves the phone.',
+    detail: 'In English. He knows your numbers. Nothing you say leaves the phone.',
   },
   {
     glyph: TrendingDown,

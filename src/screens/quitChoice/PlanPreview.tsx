@@ -4,7 +4,7 @@ import type { Day } from '../../domain/days';
 import { computeSteps, type PlanChoice } from '../../domain/plans';
 import type { Instant } from '../../domain/time';
 import { Card } from '../../ui/Card';
-import { Text } from '../../ui/Text';
+import { Heading, Text } from '../../ui/Text';
 import { PeakForecast } from '../plan/PeakForecast';
 import { PlanDate } from '../plan/PlanDate';
 import { StepTable } from '../plan/StepTable';
@@ -14,7 +14,7 @@ interface PlanPreviewProps {
   today: Day;
   /** The expected last can before a full stop. Null for someone who drinks none. */
   lastDoseAt: Instant | null;
-  /** Health advice. It goes above the step table, which can be 40 rows long. */
+  /** Shown above the step table, which can be 40 rows long. */
   children: ReactNode;
 }
 
@@ -31,9 +31,14 @@ export function PlanPreview({ choice, today, lastDoseAt, children }: PlanPreview
         />
         {!floorDate && lastDoseAt !== null && <PeakForecast lastDoseAt={lastDoseAt} />}
       </Card>
-      {children}
       <Text color="muted">{DROWSY_DRIVING_WARNING}</Text>
-      {floorDate && <StepTable steps={steps} />}
+      {children}
+      {floorDate && (
+        <>
+          <Heading>Week by week</Heading>
+          <StepTable steps={steps} />
+        </>
+      )}
     </>
   );
 }

@@ -41,15 +41,7 @@ export function QuitChoiceScreen({ navigation, route }: RootScreenProps<'QuitCho
   const start = useAsyncAction(() => startQuit(runtime, answers, choice, healthFlags));
 
   return (
-    <Screen
-      onBack={navigation.goBack}
-      footer={
-        <>
-          <Message text={start.error} />
-          <Button label="Start my quit" onPress={start.run} />
-        </>
-      }
-    >
+    <Screen onBack={navigation.goBack}>
       <Heading variant="display">Choose your quit</Heading>
       <PlanFields form={form} isTaperOffered={drinksCans} onChange={updateForm} />
       <DayField
@@ -62,6 +54,9 @@ export function QuitChoiceScreen({ navigation, route }: RootScreenProps<'QuitCho
       <PlanPreview choice={choice} today={today} lastDoseAt={drinksCans ? lastDoseAt : null}>
         <Heading>Does any of this apply?</Heading>
         <HealthFlagList flags={healthFlags} onChange={setHealthFlags} />
+        <Message text={start.error} />
+        {/* Not pinned, so that nobody starts without passing the health flags. */}
+        <Button label="Start my quit" onPress={start.run} />
       </PlanPreview>
     </Screen>
   );

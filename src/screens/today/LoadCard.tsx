@@ -45,7 +45,7 @@ export function LoadCard({ quit }: { quit: Quit }): ReactNode {
             label={`Sleep cutoff for ${sleepCutoff.count < 1 ? 'half a can' : 'a usual can'}: ${formatter.formatTime(sleepCutoff.latestAt)}`}
           >
             <Text variant="caption" color="sleep">
-              {sleepCutoff.count < 1 ? 'No half can' : 'No can'} after{' '}
+              {sleepCutoff.count < 1 ? 'Not even half' : 'No can'} after{' '}
               {formatter.formatTime(sleepCutoff.latestAt)}
             </Text>
           </Phrase>

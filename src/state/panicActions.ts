@@ -86,8 +86,11 @@ export function answerPanic(runtime: Runtime, session: PanicSession, held: boole
 
 export function tagCraving(
   runtime: Runtime,
-  craving: CravingEvent,
+  { id }: Pick<CravingEvent, 'id'>,
   trigger: Trigger,
 ): Promise<void> {
-  return commitChanges(runtime, { edits: [createPutEdit('craving', { ...craving, trigger })] });
+  return commitChanges(runtime, ({ records }) => {
+    const craving = records.craving.get(id);
+    return craving ? { edits: [createPutEdit('craving', { ...craving, trigger })] } : {};
+  });
 }

@@ -154,3 +154,10 @@ describe('cutTail', () => {
     expect(device.getQuit().progress).toMatchObject({ planState: 'done', totals: { streak: 0 } });
   });
 });
+
+it('gives concurrent plan switches distinct createdAt values', async () => {
+  const device = await createOnboardedDevice();
+  await Promise.all([switchToColdTurkey(device, 2), switchToTaper(device, 2)]);
+  const plans = [...device.getState().records.plan.values()];
+  expect(new Set(plans.map((plan) => plan.createdAt)).size).toBe(3);
+});

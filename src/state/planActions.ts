@@ -36,33 +36,36 @@ export async function startQuit(
   };
 
   await commitPrivateSettings(runtime, { healthFlags });
-  const { entitlement } = runtime.state.getState().settings;
-  await commitChanges(runtime, {
+  await commitChanges(runtime, ({ settings }) => ({
     edits: [createPutEdit('profile', profile), createPutEdit('plan', plan)],
-    settings: { lastOpenedDay: today, isPaywallPending: !hasAccess(entitlement, now) },
-  });
+    settings: { lastOpenedDay: today, isPaywallPending: !hasAccess(settings.entitlement, now) },
+  }));
 }
 
 export function switchPlan(runtime: Runtime, choice: PlanChoice): Promise<void> {
   refreshState(runtime);
-  const { profile, progress, now } = requireQuit(runtime.state.getState());
-  const plan: Plan = {
-    ...choice,
-    id: runtime.services.createId(),
-    profileId: profile.id,
-    // Plans are ordered by `createdAt`, so it must increase even on a slow clock.
-    createdAt: Math.max(now, progress.rules.schedule.latest.plan.createdAt + 1),
-    createdOn: progress.today.day,
-    startDate: getLaterDay(choice.startDate, getEarliestSwitchDay(progress)),
-    tailStopDate: null,
-  };
-  return commitChanges(runtime, { edits: [createPutEdit('plan', plan)] });
+  return commitChanges(runtime, (state) => {
+    const { profile, progress, now } = requireQuit(state);
+    const plan: Plan = {
+      ...choice,
+      id: runtime.services.createId(),
+      profileId: profile.id,
+      // Plans are ordered by `createdAt`, so it must increase even on a slow clock.
+      createdAt: Math.max(now, progress.rules.schedule.latest.plan.createdAt + 1),
+      createdOn: progress.today.day,
+      startDate: getLaterDay(choice.startDate, getEarliestSwitchDay(progress)),
+      tailStopDate: null,
+    };
+    return { edits: [createPutEdit('plan', plan)] };
+  });
 }
 
 export function cutTail(runtime: Runtime, stopDate: Day): Promise<void> {
   refreshState(runtime);
-  const { today, rules } = requireQuit(runtime.state.getState()).progress;
-  const tailStopDate = getLaterDay(stopDate, addDays(today.day, 1));
-  const plan = { ...rules.schedule.latest.plan, tailStopDate };
-  return commitChanges(runtime, { edits: [createPutEdit('plan', plan)] });
+  return commitChanges(runtime, (state) => {
+    const { today, rules } = requireQuit(state).progress;
+    const tailStopDate = getLaterDay(stopDate, addDays(today.day, 1));
+    const plan = { ...rules.schedule.latest.plan, tailStopDate };
+    return { edits: [createPutEdit('plan', plan)] };
+  });
 }

@@ -1,5 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 import {
+  buildPlan,
+  buildProfile,
   COFFEE,
   COLD_TURKEY,
   ENERGY_DRINK,
@@ -7,17 +10,15 @@ import {
   getInstant,
   QUIZ_ANSWERS,
 } from '../../test/support/builders';
-import {
-  advanceDays,
-  buildDraft,
-  createOnboardedDevice,
-  MINUTE_MS,
-} from '../../test/support/quitHelpers';
+import { advanceDays, buildDraft, createOnboardedDevice } from '../../test/support/quitHelpers';
 import { createTestDevice } from '../../test/support/testDevice';
+import { createPutEdit } from '../domain/envelope';
 import { createTimeOfDay } from '../domain/time';
+import { commitChanges } from './commit';
 import { logUsualDrink, saveLogDraft } from './logActions';
 import {
   deleteCustomDrink,
+  keepQuit,
   saveCustomDrink,
   setHealthFlags,
   updateProfile,
@@ -51,7 +52,7 @@ describe('a day end of 06:00', () => {
     const device = await createNightWorkerDevice('2027-01-04T22:00+01:00');
     device.reminders.hasPrompted = true;
     await device.resumeApp();
-    await device.clock.advanceBy(MINUTE_MS);
+    await device.clock.advanceBy(millisecondsInMinute);
     expect([...device.reminders.remindersById.values()]).toContainEqual(
       expect.objectContaining({ trigger: { type: 'daily', time: createTimeOfDay(14) } }),
     );
@@ -64,7 +65,7 @@ describe('a day end of 06:00', () => {
     const device = await createNightWorkerDevice(onboardedAt);
     await device.resumeApp(Date.parse(lastMinute));
     expect(device.getQuit().progress.dayNumber).toBe(1);
-    await device.clock.advanceBy(MINUTE_MS);
+    await device.clock.advanceBy(millisecondsInMinute);
     expect(device.getQuit().progress.dayNumber).toBe(2);
   });
 
@@ -115,4 +116,52 @@ it('keeps the logs of a deleted drink', async () => {
   await saveLogDraft(device.runtime, buildDraft({ drink: COFFEE }));
   await deleteCustomDrink(device.runtime, COFFEE.id);
   expect(device.listLogs()).toMatchObject([{ drink: { name: 'Coffee' } }]);
+});
+
+describe('a profile edit that is still being committed', () => {
+  it('is not overwritten by saveCustomDrink', async () => {
+    const device = await createOnboardedDevice();
+    await Promise.all([
+      updateProfile(device.runtime, { halfLifeHours: 7 }),
+      saveCustomDrink(device.runtime, ENERGY_DRINK, true),
+    ]);
+    expect(device.getQuit().profile.halfLifeHours).toBe(7);
+  });
+
+  it('is not overwritten by updateQuizAnswers', async () => {
+    const device = await createOnboardedDevice();
+    await advanceDays(device, 1);
+    await Promise.all([
+      updateProfile(device.runtime, { prices: [{ fromDay: getDay(1), pricePerCan: 9 }] }),
+      updateQuizAnswers(device.runtime, { ...QUIZ_ANSWERS, pricePerCan: 3 }),
+    ]);
+    expect(device.getQuit().profile.prices).toMatchObject([{ pricePerCan: 9 }, { pricePerCan: 3 }]);
+  });
+});
+
+describe('keepQuit', () => {
+  async function createDeviceWithTwoQuits() {
+    const device = await createOnboardedDevice();
+    const firstProfileId = device.getQuit().profile.id;
+    await commitChanges(device.runtime, {
+      edits: [
+        createPutEdit('profile', buildProfile({ id: 'second' })),
+        createPutEdit('plan', buildPlan({ profileId: 'second' })),
+      ],
+    });
+    return { device, firstProfileId };
+  }
+
+  it('deletes the other profile', async () => {
+    const { device } = await createDeviceWithTwoQuits();
+    await keepQuit(device.runtime, 'second');
+    expect([...device.getState().records.profile.keys()]).toEqual(['second']);
+  });
+
+  it('changes nothing when the chosen profile is already deleted', async () => {
+    const { device, firstProfileId } = await createDeviceWithTwoQuits();
+    await keepQuit(device.runtime, 'second');
+    await keepQuit(device.runtime, firstProfileId);
+    expect([...device.getState().records.profile.keys()]).toEqual(['second']);
+  });
 });

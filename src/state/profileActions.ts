@@ -15,9 +15,11 @@ export function updateQuizAnswers(
   runtime: Runtime,
   { pricePerCan, ...answers }: QuizAnswers,
 ): Promise<void> {
-  const { profile, progress } = requireQuit(runtime.state.getState());
-  const prices = setPriceFromDay(profile.prices, progress.today.day, pricePerCan);
-  return updateProfile(runtime, { ...answers, prices });
+  return commitChanges(runtime, (state) => {
+    const { profile, progress } = requireQuit(state);
+    const prices = setPriceFromDay(profile.prices, progress.today.day, pricePerCan);
+    return { edits: [createPutEdit('profile', { ...profile, ...answers, prices })] };
+  });
 }
 
 export function setHealthFlags(
@@ -29,23 +31,29 @@ export function setHealthFlags(
 
 /** Resolves two separately started quits by deleting the other profiles. Every log stays. */
 export function keepQuit(runtime: Runtime, profileId: string): Promise<void> {
-  const profiles = [...runtime.state.getState().records.profile.values()];
-  // The kept profile is stamped again, so that of two opposite choices the later one wins whole.
-  const edits = profiles.map((profile) =>
-    profile.id === profileId
-      ? createPutEdit('profile', profile)
-      : createDeleteEdit('profile', profile.id),
-  );
-  return commitChanges(runtime, { edits });
+  return commitChanges(runtime, ({ records }) => {
+    // A pull can delete `profileId` first, and deleting the others would then leave no profile.
+    if (!records.profile.has(profileId)) return {};
+    // The kept profile is stamped again, so that of two opposite choices only the later applies.
+    const edits = [...records.profile.values()].map((profile) =>
+      profile.id === profileId
+        ? createPutEdit('profile', profile)
+        : createDeleteEdit('profile', profile.id),
+    );
+    return { edits };
+  });
 }
 
 /** `isUsual` also makes `drink` the usual drink, in the same transaction. */
 export function saveCustomDrink(runtime: Runtime, drink: Drink, isUsual = false): Promise<void> {
-  const { records, quit } = runtime.state.getState();
-  // Spreading the stored drink keeps any fields that a newer version of the app added.
-  const edits = [createPutEdit('drink', { ...records.drink.get(drink.id), ...drink })];
-  if (quit && isUsual) edits.push(createPutEdit('profile', { ...quit.profile, usualDrink: drink }));
-  return commitChanges(runtime, { edits });
+  return commitChanges(runtime, ({ records, quit }) => {
+    // Spreading the stored drink keeps any fields that a newer version of the app added.
+    const edits = [createPutEdit('drink', { ...records.drink.get(drink.id), ...drink })];
+    if (quit && isUsual) {
+      edits.push(createPutEdit('profile', { ...quit.profile, usualDrink: drink }));
+    }
+    return { edits };
+  });
 }
 
 export function deleteCustomDrink(runtime: Runtime, drinkId: string): Promise<void> {

@@ -6,22 +6,25 @@ import { createSlip } from '../domain/rollCall';
 import { commitChanges } from './commit';
 import { requireQuit, type Runtime } from './runtime';
 
-/** An empty `slipDays` means that the user held the line. */
+/** An empty `slipDays` means that the user reported no slip. */
 export function answerRollCall(runtime: Runtime, slipDays: readonly Day[]): Promise<void> {
-  const { profile } = requireQuit(runtime.state.getState());
-  return commitChanges(runtime, {
-    edits: slipDays.map((day) => createPutEdit('slip', createSlip(profile.id, day))),
-    settings: { absences: [] },
+  return commitChanges(runtime, (state) => {
+    const { profile } = requireQuit(state);
+    return {
+      edits: slipDays.map((day) => createPutEdit('slip', createSlip(profile.id, day))),
+      settings: { absences: [] },
+    };
   });
 }
 
 export function markMilestonesCelebrated(runtime: Runtime): Promise<void> {
-  const state = runtime.state.getState();
-  const reachedIds = listReachedMilestones(MILESTONES, requireQuit(state)).map(({ id }) => id);
-  const celebratedMilestoneIds = [
-    ...new Set([...state.settings.celebratedMilestoneIds, ...reachedIds]),
-  ];
-  return commitChanges(runtime, { settings: { celebratedMilestoneIds } });
+  // Read before the commit, so that a milestone reached by a queued commit is still shown.
+  const quit = requireQuit(runtime.state.getState());
+  const reachedIds = listReachedMilestones(MILESTONES, quit).map(({ id }) => id);
+  return commitChanges(runtime, ({ settings }) => {
+    const celebratedIds = new Set([...settings.celebratedMilestoneIds, ...reachedIds]);
+    return { settings: { celebratedMilestoneIds: [...celebratedIds] } };
+  });
 }
 
 export function markLessonRead(runtime: Runtime, lessonId: string): Promise<void> {

@@ -20,7 +20,7 @@ export interface Preview {
   state: PreviewState;
   /** Counts the mutations of `state`, so that the dev panel can render after each. */
   changeCount: StoreApi<number>;
-  /** Saves a part of `state` that the dev panel mutated, and lets the app notice the change. */
+  /** Saves a part of `state` that the dev panel mutated, and notifies the app of the change. */
   applyChange(key: keyof PreviewState): void;
 }
 

@@ -5,8 +5,8 @@ test('reports deviceNotEligible without the native module', async () => {
   expect(await createCoachModel(null).getAvailability()).toBe('deviceNotEligible');
 });
 
-test('respond fails without the native module', async () => {
-  expect(await createCoachModel(null).respond('', [], 'Hi')).toEqual({
+test('generateResponse fails without the native module', async () => {
+  expect(await createCoachModel(null).generateResponse('', [], 'Hi')).toEqual({
     ok: false,
     code: 'assetsUnavailable',
   });
@@ -18,7 +18,7 @@ test('sends the new message separately from the history', async () => {
     { role: 'user', text: 'Tired' },
     { role: 'coach', text: 'Water.' },
   ];
-  await createCoachModel({ generateResponse }).respond('Be blunt.', history, 'Then?');
+  await createCoachModel({ generateResponse }).generateResponse('Be blunt.', history, 'Then?');
   expect(generateResponse.mock.lastCall[0]).toMatchObject({
     instructions: 'Be blunt.',
     history: [
@@ -35,5 +35,5 @@ test.each([
   [{ errorCode: 'contextOverflow' }, { ok: false, code: 'contextOverflow' }],
 ])('converts the native response %j', async (response, expected) => {
   const model = createCoachModel({ generateResponse: async () => response });
-  expect(await model.respond('', [], 'Hi')).toEqual(expected);
+  expect(await model.generateResponse('', [], 'Hi')).toEqual(expected);
 });

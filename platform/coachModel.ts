@@ -7,14 +7,14 @@ const MAX_RESPONSE_TOKENS = 220;
 
 const UNAVAILABLE_MODEL: CoachModel = {
   getAvailability: async () => 'deviceNotEligible',
-  respond: async () => ({ ok: false, code: 'assetsUnavailable' }),
+  generateResponse: async () => ({ ok: false, code: 'assetsUnavailable' }),
 };
 
 export function createCoachModel(nativeModel: CoachModelModule | null): CoachModel {
   if (!nativeModel) return UNAVAILABLE_MODEL;
   return {
     getAvailability: () => nativeModel.getAvailability(),
-    async respond(systemPrompt, history, userText) {
+    async generateResponse(systemPrompt, history, userText) {
       const response = await nativeModel.generateResponse({
         instructions: systemPrompt,
         history: history.map(({ role, text }) => ({ isUser: role === 'user', text })),

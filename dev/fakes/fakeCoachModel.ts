@@ -85,7 +85,7 @@ export function createFakeCoachModel(state: FakeCoachModelState): CoachModel {
 
   return {
     getAvailability: async () => getAvailability(),
-    async respond(systemPrompt, history, userText) {
+    async generateResponse(systemPrompt, history, userText) {
       const { behavior } = state;
       state.requestCount += 1;
       if (getAvailability() !== 'available') return { ok: false, code: 'assetsUnavailable' };

@@ -37,8 +37,8 @@ export interface FakeSubscriptionState {
   purchase: { startsAt: Instant; trialEndsAt: Instant | null; expiresAt: Instant } | null;
 }
 
-export interface FakeSubscription extends SubscriptionService {
-  /** Reports a transaction outside `purchase`, such as a renewal, a refund or a replay. */
+interface FakeSubscription extends SubscriptionService {
+  /** Reports a transaction outside `purchaseSubscription`: a renewal, a refund or a replay. */
   emitStatusChange(): void;
 }
 
@@ -108,7 +108,7 @@ export function createFakeSubscription(
         trialPeriod: hasTrial ? { count: TRIAL_DAY_COUNT, unit: 'day' } : null,
       };
     },
-    async purchase() {
+    async purchaseSubscription() {
       const { hasTrial } = await fetchProduct();
       switch (state.behavior) {
         case 'purchaseCancelled':
@@ -124,7 +124,7 @@ export function createFakeSubscription(
           return { outcome: 'purchased', status: await getStatus() };
       }
     },
-    restore: getStatus,
+    restoreSubscription: getStatus,
     getStatus,
     openManagement: connectToStore,
     addStatusListener(listener) {

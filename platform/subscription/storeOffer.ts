@@ -9,7 +9,7 @@ import {
 import * as v from 'valibot';
 import type { Offer, Period } from '../../src/services/subscription';
 
-export interface StoreOffer {
+interface StoreOffer {
   offer: Offer;
   /** Identifies the offer to Google Play. Null on iOS. */
   offerToken: string | null;

@@ -52,7 +52,7 @@ function purchaseWithEvents(...events) {
     setImmediate(() => events.forEach((event) => storeEvents.emit(...event)));
     return [];
   });
-  return service.purchase();
+  return service.purchaseSubscription();
 }
 
 beforeEach(() => {
@@ -90,7 +90,7 @@ test('a purchase succeeds through the listener', async () => {
 
 test('a purchase succeeds through the return value when no event fires', async () => {
   Iap.requestPurchase.mockResolvedValue(PURCHASE);
-  expect(await service.purchase()).toEqual(PURCHASED_RESULT);
+  expect(await service.purchaseSubscription()).toEqual(PURCHASED_RESULT);
 });
 
 test('finishes a purchased transaction once', async () => {
@@ -148,7 +148,7 @@ test('an error that is both emitted and thrown gives one outcome', async () => {
     storeEvents.emit('failure', createStoreError('user-cancelled'));
     throw createStoreError('user-cancelled');
   });
-  expect(await service.purchase()).toEqual({ outcome: 'cancelled' });
+  expect(await service.purchaseSubscription()).toEqual({ outcome: 'cancelled' });
 });
 
 test('a failed product query does not end a purchase', async () => {
@@ -165,11 +165,11 @@ test('a replayed expired transaction does not end a purchase', async () => {
 
 test('a request that returns an expired transaction rejects', async () => {
   Iap.requestPurchase.mockResolvedValue(EXPIRED_PURCHASE);
-  await expect(service.purchase()).rejects.toThrow();
+  await expect(service.purchaseSubscription()).rejects.toThrow();
 });
 
 test('concurrent purchase calls share one request', async () => {
-  await Promise.all([purchaseWithEvents(['update', PURCHASE]), service.purchase()]);
+  await Promise.all([purchaseWithEvents(['update', PURCHASE]), service.purchaseSubscription()]);
   expect(Iap.requestPurchase).toHaveBeenCalledOnce();
 });
 
@@ -182,11 +182,11 @@ test('a later approval notifies status listeners', async () => {
 });
 
 test('restore queries the status afterwards', async () => {
-  await service.restore();
+  await service.restoreSubscription();
   expect(Iap.restorePurchases).toHaveBeenCalledBefore(Iap.getActiveSubscriptions);
 });
 
 test('a cancelled sign-in during restore returns the current status', async () => {
   Iap.restorePurchases.mockRejectedValue(createStoreError('user-cancelled'));
-  expect((await service.restore()).active).toBe(false);
+  expect((await service.restoreSubscription()).active).toBe(false);
 });

@@ -12,7 +12,7 @@ import { fetchStoreOffer } from './storeOffer';
 import { convertPurchaseError, hasErrorCode, purchaseOffer } from './storePurchase';
 import { fetchAppStoreStatus, fetchPlayStatus, finishPurchase } from './storeStatus';
 
-export interface StoreConfig {
+interface StoreConfig {
   productId: string;
   androidPackage: string;
 }
@@ -70,13 +70,13 @@ export function createSubscriptionService(
       const { offer } = await callStore(() => fetchStoreOffer(productId));
       return offer;
     },
-    purchase() {
+    purchaseSubscription() {
       purchaseInProgress ??= runPurchase().finally(() => {
         purchaseInProgress = null;
       });
       return purchaseInProgress;
     },
-    async restore() {
+    async restoreSubscription() {
       try {
         await callStore(() => restorePurchases());
       } catch (error) {

@@ -4,7 +4,7 @@ import { readExamples, type Example } from './examples';
 import type { ModelDefinition } from './modelDefinition';
 import { trainModel } from './trainModel';
 
-export interface HeldOutResult<Label extends string> extends Example<Label> {
+interface HeldOutResult<Label extends string> extends Example<Label> {
   predictions: Prediction<Label>[];
 }
 

@@ -2,7 +2,7 @@ import type { IntentClassification } from '../../src/coach/intent/classifyIntent
 import { URGENT_LABELS, type SafetyLabel } from '../../src/domain/safetyLabels';
 import type { Example } from './examples';
 
-export interface Score {
+interface Score {
   name: string;
   matchCount: number;
   totalCount: number;

@@ -18,7 +18,7 @@ import type { CoachingRoute } from './routeMessage';
 // This module is the one lazily imported entry point to the engine, the bank and the weights.
 export { routeMessage } from './routeMessage';
 
-export interface CoachInput {
+interface CoachInput {
   quit: Quit;
   lastSymptomAt: Instant | null;
   messages: readonly CoachMessage[];
@@ -27,7 +27,7 @@ export interface CoachInput {
   services: Pick<Services, 'clock' | 'coachModel' | 'locale'>;
 }
 
-export interface CoachResult extends BankResult {
+interface CoachResult extends BankResult {
   modelProblem: ModelProblem | null;
 }
 

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { describe, expect, test } from 'vitest';
 import { createIntentOption } from '../content/replies/options';
 import { CAUTION_TEXT, CRISIS_REMINDER, getUrgentText } from '../content/replies/safetyReplies';
@@ -5,8 +6,6 @@ import { countWords, type CoachMessage, type ReplyContext } from '../domain/coac
 import { INTENTS } from '../domain/intents';
 import { URGENT_LABELS } from '../domain/safetyLabels';
 import { routeMessage } from './routeMessage';
-
-const HOUR_MS = 3_600_000;
 
 function routeAfter(context: ReplyContext, text: string, elapsedMs = 0) {
   const previous: CoachMessage = { id: 'reply', role: 'coach', text: '', createdAt: 0, context };
@@ -60,7 +59,9 @@ test('pregnancy gets its fixed caution', () => {
 });
 
 test('a topic is forgotten after three hours', () => {
-  expect(routeAfter({ kind: 'topic', topic: 'craving' }, 'why', 4 * HOUR_MS)).toMatchObject({
+  expect(
+    routeAfter({ kind: 'topic', topic: 'craving' }, 'why', 4 * millisecondsInHour),
+  ).toMatchObject({
     meaning: { kind: 'noContext' },
   });
 });
@@ -128,7 +129,7 @@ describe.each(URGENT_LABELS)('after the %s text', (label) => {
   });
 });
 
-test('a No to the crisis recheck gets fixed text, not drill', () => {
+test('a No to the crisis recheck gets fixed text, not coaching', () => {
   const recheck: ReplyContext = {
     kind: 'safetyQuestion',
     label: 'crisis',
@@ -155,7 +156,7 @@ describe('after a driving reply', () => {
   });
 
   test('a message an hour later gets ordinary coaching', () => {
-    expect(routeAfter(context, 'I really want a monster', HOUR_MS)).toMatchObject({
+    expect(routeAfter(context, 'I really want a monster', millisecondsInHour)).toMatchObject({
       meaning: { topic: 'craving' },
     });
   });

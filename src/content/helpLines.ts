@@ -8,7 +8,7 @@ export interface HelpLine {
   channel: 'call' | 'text';
 }
 
-export interface HelpLines {
+interface HelpLines {
   emergency: HelpLine | null;
   poison: HelpLine[];
   crisis: HelpLine[];

@@ -1,6 +1,6 @@
 import type { HealthFlag } from '../domain/doseNotices';
 
-export interface WarningSign {
+interface WarningSign {
   sign: string;
   action: string;
 }

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 import {
   buildDailyLogs,
@@ -11,7 +12,6 @@ import {
   TEST_FORMATTER,
   UTC,
 } from '../../test/support/builders';
-import { HOUR_MS } from '../../test/support/quitHelpers';
 import { sampleQuits } from '../../test/support/randomQuits';
 import { addDays } from '../domain/days';
 import { getDailyLimitMg } from '../domain/doseNotices';
@@ -64,7 +64,9 @@ const CLAIMS: [RegExp, (quit: Quit, value: string) => boolean][] = [
     /withdrawal peaks/,
     ({ outlook, progress, now }) =>
       progress.today.targetCans === 0 &&
-      outlook.recentLogs.every((log) => log.caffeineMg < 40 || now - log.loggedAt >= 20 * HOUR_MS),
+      outlook.recentLogs.every(
+        (log) => log.caffeineMg < 40 || now - log.loggedAt >= 20 * millisecondsInHour,
+      ),
   ],
   [
     /past your bedtime/,

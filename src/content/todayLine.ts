@@ -128,7 +128,7 @@ const describeAllowance: LineRule = ({ outlook, progress, profile, healthFlags }
     : `${left} left. Any can you open now, you take to bed with you.`;
 };
 
-/** In order of what matters most. */
+/** In priority order. */
 const LINE_RULES = [
   describeAcuteDose,
   describeOverTarget,

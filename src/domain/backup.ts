@@ -37,7 +37,7 @@ const ContentSchema = v.object({
 });
 
 /** `records` still need `parseBackupRecord`, which the caller runs in batches. */
-export type BackupContent = v.InferOutput<typeof ContentSchema>;
+type BackupContent = v.InferOutput<typeof ContentSchema>;
 
 export interface RestoreSummary {
   /** Has no entry for a kind with nothing to add. */

@@ -1,6 +1,6 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 import { getInstant, TEST_FORMATTER } from '../../test/support/builders';
-import { HOUR_MS } from '../../test/support/quitHelpers';
 import { computeLoad, predictCrash } from './caffeine';
 import { DEFAULT_HALF_LIFE_HOURS } from './profile';
 
@@ -42,7 +42,11 @@ describe('computeLoad', () => {
     ['Culm-Merdek 2005', { 1: 5.171, 2: 4.547, 3: 3.924, 4: 3.554, 6: 2.526, 8: 1.954, 24: 0.269 }],
   ])('is within 6 percentage points of %s from 1 to 24 hours', (_, levelsByHour) => {
     const computeLoadAtHour = (hour: number) =>
-      computeLoad([{ loggedAt: 0, caffeineMg: 200 }], hour * HOUR_MS, DEFAULT_HALF_LIFE_HOURS);
+      computeLoad(
+        [{ loggedAt: 0, caffeineMg: 200 }],
+        hour * millisecondsInHour,
+        DEFAULT_HALF_LIFE_HOURS,
+      );
     const errors = Object.entries(levelsByHour).map(([hour, level]) =>
       Math.abs(computeLoadAtHour(Number(hour)) / computeLoadAtHour(1) - level / levelsByHour[1]),
     );

@@ -6,7 +6,7 @@ import type { Instant } from './time';
 
 export type FactName = ConditionName | FigureName;
 
-/** All that a reply can know. A figure is null in every state where stating it would be false. */
+/** The inputs of a reply. A figure is null in every state where stating it would be false. */
 export type CoachFacts = Record<ConditionName, boolean> & Record<FigureName, string | null>;
 
 export function computeCoachFacts(

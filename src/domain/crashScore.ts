@@ -15,7 +15,7 @@ export interface CrashScore {
 
 const DAYS_PER_YEAR = 365;
 
-/** Returns null when the formula lands outside 21:00 to 03:00, where it is not credible. */
+/** Returns null when the result is outside 21:00 to 03:00, where it is not credible. */
 export function suggestBedtime(lastCanTime: TimeOfDay, sleepHours: number): TimeOfDay | null {
   const bedtime = wrapTimeOfDay(lastCanTime + Math.round(createTimeOfDay(16 - sleepHours)));
   return bedtime >= createTimeOfDay(21) || bedtime <= createTimeOfDay(3) ? bedtime : null;

@@ -39,7 +39,7 @@ function findCanCluster(canEvents: CanEvent[], cravingEvents: TimedEvent[]): Tim
   return findTimeCluster([...cravingEvents, ...overTargetEvents]) ?? cluster;
 }
 
-/** Finds when the user usually folds, from the cans and cravings of the last closed days. */
+/** Finds the time of day at which the cans and cravings of the last closed days cluster. */
 export function findDangerHour(
   progress: Progress,
   cravings: Iterable<CravingEvent>,

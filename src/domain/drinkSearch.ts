@@ -1,7 +1,7 @@
 import type { CatalogDrink, Drink, Market } from './drinks';
-import { createFuzzyPrefixMatcher, tokenizeText } from './textMatching';
+import { createFuzzyPrefixMatcher, splitIntoWords } from './textMatching';
 
-export type DrinkSearch = (query: string, ownDrinks: readonly Drink[]) => Drink[];
+type DrinkSearch = (query: string, ownDrinks: readonly Drink[]) => Drink[];
 
 interface IndexEntry {
   drink: Drink;
@@ -54,9 +54,9 @@ export function createDrinkSearch(catalog: readonly CatalogDrink[], market: Mark
 }
 
 function createIndexEntry(drink: Drink, brand: string = GENERIC_BRAND): IndexEntry {
-  const nameWords = tokenizeText(drink.name);
+  const nameWords = splitIntoWords(drink.name);
   const isBrandIndexed = brand !== GENERIC_BRAND && !drink.name.includes(brand);
-  const brandWords = isBrandIndexed ? tokenizeText(brand) : [];
+  const brandWords = isBrandIndexed ? splitIntoWords(brand) : [];
   const synonyms = nameWords.flatMap((word) => SYNONYMS.get(word) ?? []);
   return {
     drink,
@@ -71,7 +71,7 @@ function listSuffixes(words: readonly string[]): string[] {
 
 /** Drops stop words unless nothing else remains, so `monster energy` finds Monster Original. */
 function parseQuery(query: string): string[] {
-  const words = tokenizeText(query);
+  const words = splitIntoWords(query);
   const significantWords = words.filter((word) => !STOP_WORDS.includes(word));
   return significantWords.length > 0 ? significantWords : words;
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const MAX_DRINK_NAME_LENGTH = 40;
+const MAX_DRINK_NAME_LENGTH = 40;
 const MIN_CUSTOM_VOLUME_ML = 50;
 
 const NAME_MESSAGE = `Give it a name of 1 to ${MAX_DRINK_NAME_LENGTH} characters.`;
@@ -48,7 +48,6 @@ export const DrinkSchema = v.object({
 
 export type LoggedDrink = v.InferOutput<typeof LoggedDrinkSchema>;
 export type Drink = v.InferOutput<typeof DrinkSchema>;
-export type DrinkKind = Drink['kind'];
 
 export type Market = 'US' | 'UK-EU' | 'CA' | 'AU';
 

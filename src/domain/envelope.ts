@@ -54,7 +54,7 @@ export function hasValidBody({ kind, id, body }: RecordEdit): boolean {
 
 /**
  * The stamp exceeds that of every `stored` envelope, so that an edit wins even on a slow clock. The
- * edits share it, so that of two commits to the same records one wins whole.
+ * edits share it, so that of two commits to the same records one wins on every record.
  */
 export function stampEdits(
   edits: readonly RecordEdit[],

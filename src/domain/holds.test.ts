@@ -26,7 +26,7 @@ it('does not add up days from different weeks', () => {
   expect(listDueWeeks(12, { log: buildDailyLogs([0, 0, 0, 0, 0, 4, 4, 4, 4]) })).toEqual([]);
 });
 
-it('judges a repeated week against the repeated target', () => {
+it('evaluates a repeated week against the repeated target', () => {
   expect(listDueWeeks(15, { log: buildDailyLogs([4, 4, 4, 0, 0, 0, 0, 3, 3, 3]) })).toEqual([
     getDay(1),
   ]);

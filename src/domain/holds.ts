@@ -15,8 +15,8 @@ function countOverDays(progress: Progress, plan: Plan, weekStart: Day, targetCan
 }
 
 /**
- * Finds the holds that are due and not yet stored. Weeks are judged oldest first, each against the
- * target that it has once the earlier holds apply. A plan whose tail is cut stays at the floor.
+ * Finds the holds that are due and not yet stored. Weeks are evaluated oldest first, against the
+ * target that each has once the earlier holds apply. A plan whose tail is cut stays at the floor.
  */
 export function findDueHolds(progress: Progress, storedHolds: Records['hold']): Hold[] {
   const entries = progress.rules.schedule.entries.filter(({ plan }) => plan.tailStopDate === null);

@@ -34,7 +34,7 @@ it('does not break a day that is already over target', () => {
   ).toBe(false);
 });
 
-it('judges a backdated log against its own day', () => {
+it('evaluates a backdated log against its own day', () => {
   expect(previewLog(AT_TARGET, buildLog(getInstant(1)), null).dayRecord).toMatchObject({
     day: getDay(1),
     cans: 1,

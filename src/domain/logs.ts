@@ -27,7 +27,7 @@ export const CanLogSchema = v.object({
 });
 
 export type CanLog = v.InferOutput<typeof CanLogSchema>;
-export type LogTime = Pick<CanLog, 'loggedAt' | 'day' | 'utcOffsetMinutes'>;
+type LogTime = Pick<CanLog, 'loggedAt' | 'day' | 'utcOffsetMinutes'>;
 
 /** Each day's logs, oldest first. A day without logs has no entry. */
 export type LogsByDay = ReadonlyMap<Day, readonly CanLog[]>;

@@ -32,7 +32,7 @@ export interface Outlook {
   cansLeft: number;
   /** False with no can left, with a health flag, or when one more would pass the daily limit. */
   mayMentionNextCan: boolean;
-  /** The latest time for `count` of the usual drink that spares tonight's sleep. */
+  /** The latest time for `count` of the usual drink that stays within the bedtime limit. */
   sleepCutoff: { count: number; latestAt: Instant } | null;
   doseNotice: DoseNotice | null;
   /** The cans are within target, but hold over a quarter more caffeine than the target implies. */
@@ -41,7 +41,7 @@ export interface Outlook {
   withdrawal: Withdrawal | null;
 }
 
-export interface OutlookInput {
+interface OutlookInput {
   progress: Progress;
   logsByDay: LogsByDay;
   healthFlags: readonly HealthFlag[];

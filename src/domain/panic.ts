@@ -28,14 +28,14 @@ export interface PanicSession {
   moveIds: string[];
 }
 
-export interface ExerciseRisk {
+interface ExerciseRisk {
   loadMg: number;
   healthFlags: readonly HealthFlag[];
   lastSymptomAt: Instant | null;
   now: Instant;
 }
 
-export interface MoveConstraints {
+interface MoveConstraints {
   isHardExerciseAllowed: boolean;
   isDiscreetOnly: boolean;
 }

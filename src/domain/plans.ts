@@ -37,7 +37,7 @@ export interface TaperStep {
   isHeld: boolean;
 }
 
-/** Deterministic, so that two devices that judge the same week store one hold. */
+/** Deterministic, so that two devices that evaluate the same week store one hold. */
 export function getHoldId(planId: string, weekStart: Day): string {
   return `${planId}_${weekStart}`;
 }

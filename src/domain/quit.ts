@@ -9,7 +9,7 @@ import type { Records } from './records';
 import { computeSchedule } from './schedule';
 import type { Instant, TimeZone } from './time';
 
-export interface QuitInput {
+interface QuitInput {
   records: Records;
   healthFlags: readonly HealthFlag[];
   now: Instant;
@@ -27,7 +27,7 @@ export interface Quit extends QuitInput {
 const RULE_KINDS = ['profile', 'plan', 'hold', 'slip'] as const;
 
 /**
- * The profiles that have a plan, oldest first. There are several when separately started quits meet
+ * The profiles that have a plan, oldest first. Several exist when separately started quits merge
  * through sync or restore. The oldest applies until the user chooses.
  */
 export function listQuitProfiles(records: Records): Profile[] {

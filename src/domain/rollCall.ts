@@ -7,7 +7,7 @@ const MIN_ABSENT_DAY_COUNT = 4;
 
 /** A day that the user reported as not clean. */
 export const SlipSchema = v.object({ id: v.string(), profileId: v.string(), day: DaySchema });
-export type Slip = v.InferOutput<typeof SlipSchema>;
+type Slip = v.InferOutput<typeof SlipSchema>;
 
 /** Whole days on which this device did not open the app. */
 export interface Absence {
@@ -42,7 +42,7 @@ function listUnloggedRuns({ firstDay, dayCount }: Absence, logsByDay: LogsByDay)
   return runs;
 }
 
-/** The days to ask about. Logs or slips that arrive from another device answer for theirs. */
+/** The days to ask about. A synced log excludes its day, and a synced slip its run of days. */
 export function listRollCallDays(
   absences: readonly Absence[],
   logsByDay: LogsByDay,

@@ -21,7 +21,7 @@ export function forecastSleep(
   zone: TimeZone,
 ): SleepForecast {
   const sleepMs = profile.sleepHours * millisecondsInHour;
-  // Someone still up at 01:00 cares about this night, not about the bedtime 22 hours away.
+  // At 01:00 the current night applies, not the bedtime 22 hours later.
   const bedtimeAt = findNextOccurrence(profile.bedtime, now - sleepMs / 2, zone);
   return {
     bedtimeAt,

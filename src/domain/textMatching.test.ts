@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { createFuzzyPrefixMatcher, tokenizeText } from './textMatching';
+import { createFuzzyPrefixMatcher, splitIntoWords } from './textMatching';
 
-describe('tokenizeText', () => {
+describe('splitIntoWords', () => {
   it.each([
     ['Volt, "Zero" Açaí', ['volt', 'zero', 'acai']],
     ['Weiße BJØRN', ['weisse', 'bjorn']],
@@ -10,7 +10,7 @@ describe('tokenizeText', () => {
     ['Адреналин Раш', ['адреналин', 'раш']],
     [' - ', []],
   ])('splits %j into %j', (text, expected) => {
-    expect(tokenizeText(text)).toEqual(expected);
+    expect(splitIntoWords(text)).toEqual(expected);
   });
 });
 

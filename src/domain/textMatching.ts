@@ -15,7 +15,7 @@ const LETTER_REPLACEMENTS: Readonly<Record<string, string>> = {
 };
 
 /** Splits `text` of any script into lowercase words without accents or punctuation. */
-export function tokenizeText(text: string): string[] {
+export function splitIntoWords(text: string): string[] {
   return text
     .normalize('NFKD')
     .toLowerCase()

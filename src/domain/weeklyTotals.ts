@@ -3,7 +3,7 @@ import { addDays, listDays, type Day } from './days';
 import { findDayRecord, type Progress } from './progress';
 import { getTargetCans } from './schedule';
 
-export interface WeeklyTotal {
+interface WeeklyTotal {
   weekNumber: number;
   weekStart: Day;
   cans: number;

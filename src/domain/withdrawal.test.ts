@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 import {
   buildLog,
@@ -7,7 +8,6 @@ import {
   getInstant,
   UTC,
 } from '../../test/support/builders';
-import { HOUR_MS } from '../../test/support/quitHelpers';
 import { createTimeOfDay } from './time';
 import {
   computeWithdrawal,
@@ -25,7 +25,7 @@ it.each([
   [216, 'fading'],
   [217, undefined],
 ])('puts hour %i in the stage %s', (hour, expected) => {
-  expect(computeWithdrawal(0, null, hour * HOUR_MS)?.stage).toBe(expected);
+  expect(computeWithdrawal(0, null, hour * millisecondsInHour)?.stage).toBe(expected);
 });
 
 it('forecasts the peak on the weekend for a stop on Saturday', () => {

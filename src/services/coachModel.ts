@@ -28,5 +28,9 @@ export type ModelResponse = { ok: true; text: string } | { ok: false; code: Mode
 /** The platform's on-device language model. Instructions, history and reply share 4,096 tokens. */
 export interface CoachModel {
   getAvailability(): Promise<ModelAvailability>;
-  respond(systemPrompt: string, history: ModelTurn[], userText: string): Promise<ModelResponse>;
+  generateResponse(
+    systemPrompt: string,
+    history: ModelTurn[],
+    userText: string,
+  ): Promise<ModelResponse>;
 }

@@ -12,7 +12,7 @@ import type { ReminderService } from './reminders';
 import type { SubscriptionService } from './subscription';
 import type { TimePickerProps } from './timePicker';
 
-/** Everything outside the app. The release entry hands in adapters, and the dev entry fakes. */
+/** The external dependencies. The release entry injects adapters, and the dev entry fakes. */
 export interface Services {
   clock: Clock;
   /** Null where the platform has no iCloud. */

@@ -26,11 +26,11 @@ export interface SubscriptionService {
   /** The name that users know the store by, as it reads after "in": `the App Store`. */
   displayName: string;
   getOffer(): Promise<Offer>;
-  purchase(): Promise<PurchaseResult>;
+  purchaseSubscription(): Promise<PurchaseResult>;
   /** Can prompt for sign-in, so it is only called on a tap. */
-  restore(): Promise<SubscriptionStatus>;
+  restoreSubscription(): Promise<SubscriptionStatus>;
   getStatus(): Promise<SubscriptionStatus>;
   openManagement(): Promise<void>;
-  /** Fires when a transaction arrives outside `purchase`, so that the status needs a check. */
+  /** Fires for a transaction outside `purchaseSubscription`. The status then needs a check. */
   addStatusListener(listener: () => void): Unsubscribe;
 }

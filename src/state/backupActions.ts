@@ -29,7 +29,7 @@ export interface RestorePreview extends RestoreSummary {
   envelopes: readonly Envelope[];
 }
 
-/** Like `mapBatches`, for synchronous work: the UI gets a turn before each batch. */
+/** Like `mapBatches`, for synchronous work: it yields to the event loop before each batch. */
 function mapBatchesWithYield<Item, Value>(
   { services }: Runtime,
   items: readonly Item[],
@@ -129,7 +129,7 @@ export async function pickBackup(
   return file && previewRestore(runtime, file, onProgress);
 }
 
-/** All or nothing. It compares the records again, since a sync can follow the preview. */
+/** Atomic. It compares the records again, since a sync can follow the preview. */
 export function restoreBackup(
   runtime: Runtime,
   { envelopes, exportedOn }: RestorePreview,

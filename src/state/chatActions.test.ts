@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { describe, expect, test, vi } from 'vitest';
 import { createTestChat } from '../../test/support/testChat';
 import { QUESTIONS } from '../content/replies/followUps';
@@ -96,7 +97,7 @@ describe('the bank', () => {
   test('states the load at the moment of sending', async () => {
     const { sendText, device } = await createTestChat();
     await logUsualDrink(device.runtime, 1);
-    device.clock.setNow(device.clock.getNow() + 5 * 3_600_000);
+    device.clock.setNow(device.clock.getNow() + 5 * millisecondsInHour);
     expect((await sendText('how much caffeine is in me')).text).toContain('80 mg in you');
   });
 

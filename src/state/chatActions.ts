@@ -12,24 +12,15 @@ import { appendMessages, deleteChat, readChat } from '../storage/messagesTable';
 import { commitPrivateSettings } from './commit';
 import { refreshState, requireQuit, type Runtime } from './runtime';
 
-function waitForChange({ chatState }: Runtime): Promise<void> {
-  return new Promise((resolve) => {
-    const unsubscribe = chatState.subscribe(() => {
-      unsubscribe();
-      resolve();
-    });
+function runExclusive({ chatMutex, chatState }: Runtime, task: () => Promise<void>): Promise<void> {
+  return chatMutex.runExclusive(async () => {
+    chatState.setState({ isReplying: true });
+    try {
+      await task();
+    } finally {
+      chatState.setState({ isReplying: false });
+    }
   });
-}
-
-/** `isReplying` is the lock: the model takes one request at a time, and turns must stay in order. */
-async function runExclusive(runtime: Runtime, task: () => Promise<void>): Promise<void> {
-  while (runtime.chatState.getState().isReplying) await waitForChange(runtime);
-  runtime.chatState.setState({ isReplying: true });
-  try {
-    await task();
-  } finally {
-    runtime.chatState.setState({ isReplying: false });
-  }
 }
 
 async function loadMessages(runtime: Runtime): Promise<readonly CoachMessage[]> {
@@ -93,7 +84,7 @@ async function answerMessage(runtime: Runtime, input: UserInput): Promise<void> 
 
   const messages = history ?? (await loadMessages(runtime));
   const state = runtime.state.getState();
-  // `state.quit` can be a minute old, and refreshing `state` would wake its subscribers.
+  // `state.quit` can be a minute old, and refreshing `state` would notify its subscribers.
   const quit = requireQuit({ quit: computeQuit({ ...requireQuit(state), now }, state.quit) });
   showMessages(runtime, [...messages, userMessage]);
   try {

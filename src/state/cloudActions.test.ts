@@ -118,7 +118,7 @@ describe('accounts and zones', () => {
     expect(device.getState().cloudStatus.type).toBe('needsDecision');
   });
 
-  test('a new phone with its own quit keeps the older Day 1 and unites the logs', async () => {
+  test('a new phone with its own quit keeps the older Day 1 and merges the logs', async () => {
     const oldPhone = await createSyncedDevice();
     await logUsualDrink(oldPhone.runtime, 1);
     const newPhone = await createSyncedDevice({

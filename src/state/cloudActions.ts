@@ -6,8 +6,7 @@ import { commitChanges, commitTransaction } from './commit';
 import { updateState, type Runtime } from './runtime';
 import { createCloudContext, updateCloudActivity } from './workers';
 
-export type CloudActionResult<Value> =
-  { ok: true; value: Value } | { ok: false; problem: CloudProblem };
+type CloudActionResult<Value> = { ok: true; value: Value } | { ok: false; problem: CloudProblem };
 
 /** A failure goes to the caller, and leaves `cloudStatus` as it was. */
 function runCloudAction<Value>(

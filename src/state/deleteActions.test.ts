@@ -56,7 +56,7 @@ test('the cloud zone, the samples, the reminders and cached exports are removed'
   expect(device.files.sharedFiles).toEqual([]);
 });
 
-test('the database files keep no trace, even of a reply that was in flight', async () => {
+test('the database files retain no data, even from a reply that was in flight', async () => {
   const device = await createPopulatedDevice();
   await Promise.all([
     sendMessage(device.runtime, { text: 'MARKER7431' }),
@@ -76,7 +76,7 @@ test('the same runtime can start a new quit', async () => {
   expect(device.listLogs()).toEqual([log]);
 });
 
-test('a device that never synced owes no wipe', async () => {
+test('a device that never synced has no pending wipe', async () => {
   const device = await createTestDevice();
   await deleteAllData(device.runtime);
   expect(device.getState().settings).toMatchObject({
@@ -128,7 +128,7 @@ test('a cloud wipe stays pending when the account changes during its request', a
   expect(device.getState().settings.pendingCloudWipeAccountIds).toHaveLength(1);
 });
 
-test('a pull that was in flight brings nothing back', async () => {
+test('a pull that was in flight restores no record', async () => {
   const { phone, tablet } = await createSyncedPair();
   await logUsualDrink(tablet.runtime, 1);
   await syncDevices(tablet);
@@ -154,7 +154,7 @@ test('another device asks and uploads nothing, even when a new quit has a new zo
   expect(countCloudLogs(tablet)).toBe(0);
 });
 
-test('deleteDeviceData leaves the cloud alone', async () => {
+test('deleteDeviceData does not modify the cloud', async () => {
   const device = await createPopulatedDevice();
   await deleteDeviceData(device.runtime);
   await device.clock.flushTasks();

@@ -53,7 +53,7 @@ export function deleteAllData(runtime: Runtime): Promise<void> {
   return deleteData(runtime, 'deviceAndCloud');
 }
 
-/** Answers `needsDecision`. It leaves the cloud alone, which may hold a new quit by now. */
+/** Answers `needsDecision`. It does not modify the cloud, which may hold a new quit by now. */
 export function deleteDeviceData(runtime: Runtime): Promise<void> {
   return deleteData(runtime, 'device');
 }

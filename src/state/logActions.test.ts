@@ -1,11 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
 import { COFFEE, COLD_TURKEY, getDay, getInstant } from '../../test/support/builders';
-import {
-  advanceDays,
-  buildDraft,
-  createOnboardedDevice,
-  MINUTE_MS,
-} from '../../test/support/quitHelpers';
+import { advanceDays, buildDraft, createOnboardedDevice } from '../../test/support/quitHelpers';
 import { createTestDevice, type TestDevice } from '../../test/support/testDevice';
 import { addDays } from '../domain/days';
 import { listLogsAfterDay } from '../domain/logs';
@@ -140,7 +136,7 @@ describe('the streak', () => {
   });
 
   it.each([
-    ['foreground', (device: TestDevice) => device.clock.advanceBy(2 * MINUTE_MS)],
+    ['foreground', (device: TestDevice) => device.clock.advanceBy(2 * millisecondsInMinute)],
     ['background', (device: TestDevice) => device.resumeApp(Date.parse('2027-03-15T07:00-04:00'))],
   ])('grows when a 23-hour day at target ends in the %s', async (_, passMidnight) => {
     const device = await createTestDevice({

@@ -76,7 +76,7 @@ describe('the saved version 1 files', () => {
     });
   });
 
-  test('main.db still owes its last log to the cloud and the health store', async () => {
+  test('main.db still has its last log queued for the cloud and the health store', async () => {
     const device = await openFixtureDevice();
     expect(device.getState().pendingChangeCount).toBe(1);
     expect(device.health.samplesByLogId.size).toBe(1);

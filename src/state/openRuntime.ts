@@ -17,7 +17,7 @@ import { refreshState, type Runtime, type RuntimeCore } from './runtime';
 import { startEntitlementChecks } from './subscriptionActions';
 import { createWorkers, startWorkers } from './workers';
 
-export interface OpenRuntime extends Runtime {
+interface OpenRuntime extends Runtime {
   /** Stops the timers and listeners, and closes the databases. */
   close(): Promise<void>;
 }
@@ -61,6 +61,7 @@ export async function openRuntime(services: Services): Promise<OpenRuntime> {
     formatter: createFormatter(services.locale, services.clock),
     deviceId: services.createId(),
     commitMutex: new Mutex(),
+    chatMutex: new Mutex(),
     state: createStore(() => INITIAL_APP_STATE),
     chatState: createStore(() => INITIAL_CHAT_STATE),
     ...(await openDatabases(services.databases)),

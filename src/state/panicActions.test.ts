@@ -1,6 +1,7 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { expect, it } from 'vitest';
 import { getInstant } from '../../test/support/builders';
-import { createOnboardedDevice, HOUR_MS, MINUTE_MS } from '../../test/support/quitHelpers';
+import { createOnboardedDevice } from '../../test/support/quitHelpers';
 import { createTestDevice, type TestDevice } from '../../test/support/testDevice';
 import { COUNTER_MOVES } from '../content/counterMoves';
 import { logUsualDrink } from './logActions';
@@ -60,7 +61,7 @@ it('lapses after 3 hours without saving a craving', async () => {
 
 it('saves one craving that was not held, even when answered twice', async () => {
   const { device, session } = await createDeviceInPanic();
-  await device.clock.advanceBy(10 * MINUTE_MS);
+  await device.clock.advanceBy(10 * millisecondsInMinute);
   await answerPanic(device.runtime, session, false);
   await answerPanic(device.runtime, session, false);
   expect(listCravings(device)).toMatchObject([{ held: false, movesShown: session.moveIds }]);
@@ -75,7 +76,7 @@ it('keeps two failed cravings of one day, even at the same repeated clock time',
   for (const trigger of ['tired', 'stress'] as const) {
     await answerPanic(device.runtime, resumeOrCreatePanic(device.runtime), false);
     await tagCraving(device.runtime, listCravings(device).at(-1)!, trigger);
-    await device.resumeApp(device.clock.getNow() + HOUR_MS);
+    await device.resumeApp(device.clock.getNow() + millisecondsInHour);
   }
   await device.restartApp();
   expect(listCravings(device)).toMatchObject([

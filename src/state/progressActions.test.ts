@@ -40,7 +40,7 @@ describe('roll call', () => {
     expect(listPendingDays(device)).toEqual([]);
   });
 
-  it('ends with the streak intact when the user held the line', async () => {
+  it('ends with the streak intact when the user reports no slip', async () => {
     const device = await createDeviceOpenedOn([8]);
     await answerRollCall(device.runtime, []);
     await device.restartApp();

@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { COFFEE, ENERGY_DRINK } from '../../test/support/builders';
-import { buildDraft, HOUR_MS, MINUTE_MS } from '../../test/support/quitHelpers';
+import { buildDraft } from '../../test/support/quitHelpers';
 import { createTestDevice, type TestDevice } from '../../test/support/testDevice';
 import { addDays, countDaysBetween } from '../domain/days';
 import { isInEditWindow } from '../domain/logs';
@@ -79,10 +80,10 @@ async function runStep(device: TestDevice, step: Generated<typeof stepArbitrary>
   const editableLog = device.listLogs().find((log) => isInEditWindow(log.loggedAt, now)) ?? null;
   switch (step.type) {
     case 'wait':
-      return device.resumeApp(now + step.hours * HOUR_MS);
+      return device.resumeApp(now + step.hours * millisecondsInHour);
     case 'log':
     case 'edit': {
-      const loggedAt = now - step.ageMinutes * MINUTE_MS;
+      const loggedAt = now - step.ageMinutes * millisecondsInMinute;
       const pickedTime = {
         date: getLocalDay(loggedAt, clock),
         time: getTimeOfDay(loggedAt, clock),

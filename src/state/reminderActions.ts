@@ -5,20 +5,20 @@ import { commitChanges } from './commit';
 import { updateState, type Runtime } from './runtime';
 
 /** `blocked` means that the user turned it on, but the system does not allow notifications. */
-export type ReminderStatus = 'on' | 'off' | 'blocked';
+type ReminderStatus = 'on' | 'off' | 'blocked';
 
-function getStatus(isEnabled: boolean, permission: ReminderPermission): ReminderStatus {
+function getReminderStatus(isEnabled: boolean, permission: ReminderPermission): ReminderStatus {
   if (!isEnabled || permission === 'undetermined') return 'off';
   return permission === 'granted' ? 'on' : 'blocked';
 }
 
 /** The status of the check-in and the day close. */
 export function getDailyReminderStatus(state: AppState): ReminderStatus {
-  return getStatus(state.settings.areRemindersEnabled, state.reminderPermission);
+  return getReminderStatus(state.settings.areRemindersEnabled, state.reminderPermission);
 }
 
 export function getDangerReminderStatus(state: AppState): ReminderStatus {
-  return getStatus(state.settings.isDangerReminderEnabled, state.reminderPermission);
+  return getReminderStatus(state.settings.isDangerReminderEnabled, state.reminderPermission);
 }
 
 async function requestPermission(runtime: Runtime): Promise<void> {

@@ -17,8 +17,10 @@ export interface RuntimeCore extends Databases {
   deviceId: string;
   /** Held from the start of a transaction until `state` reflects it. */
   commitMutex: Mutex;
+  /** The model takes one request at a time, and chat turns must stay in order. */
+  chatMutex: Mutex;
   state: StoreApi<AppState>;
-  /** Separate from `state`, so that a message never wakes sync or a store check. */
+  /** Separate from `state`, so that a message never triggers sync or a store check. */
   chatState: StoreApi<ChatState>;
 }
 

@@ -22,13 +22,13 @@ export function fetchOffer({ services }: Runtime): Promise<Offer> {
 }
 
 export async function purchaseSubscription(runtime: Runtime): Promise<PurchaseResult> {
-  const result = await runtime.services.subscription.purchase();
+  const result = await runtime.services.subscription.purchaseSubscription();
   if (result.outcome === 'purchased') await saveEntitlement(runtime, result.status);
   return result;
 }
 
 export async function restoreSubscription(runtime: Runtime): Promise<SubscriptionStatus> {
-  const status = await runtime.services.subscription.restore();
+  const status = await runtime.services.subscription.restoreSubscription();
   await saveEntitlement(runtime, status);
   return status;
 }

@@ -25,7 +25,7 @@ function createSyncContext(runtime: RuntimeCore, signal: AbortSignal): SyncConte
     signal,
     getSettings: () => runtime.state.getState().settings,
     runQuery: runtime.database.runQuery,
-    commit: (task) =>
+    commitTransaction: (task) =>
       commitTransaction(runtime, (connection) => {
         assertNotAborted(signal);
         return task(connection);

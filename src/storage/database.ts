@@ -16,7 +16,7 @@ export interface Database {
   runQuery<Value>(task: Task<Value>): Promise<Value>;
   runTransaction<Value>(task: Task<Value>): Promise<Value>;
   /** Replaces the file with an empty database. After a failure the database stays closed. */
-  recreate(): Promise<void>;
+  recreateFile(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -100,7 +100,7 @@ export async function openDatabase(
   return {
     runQuery: (task) => mutex.runExclusive(() => task(requireConnection())),
     runTransaction: (task) => mutex.runExclusive(() => runInTransaction(requireConnection(), task)),
-    recreate: () => mutex.runExclusive(recreateFile),
+    recreateFile: () => mutex.runExclusive(recreateFile),
     close: () => mutex.runExclusive(closeConnection),
   };
 }

@@ -7,7 +7,7 @@ export interface Databases {
   privateDatabase: Database;
 }
 
-/** Held in the private database while the main file is replaced, so that a kill loses nothing. */
+/** Stored in the private database during a reset, so that an interrupted reset can resume. */
 interface ResetMarker {
   pendingReset: RetainedSettings | null;
 }
@@ -21,7 +21,7 @@ async function resetMainDatabase(
   retained: RetainedSettings,
 ): Promise<void> {
   try {
-    await database.recreate();
+    await database.recreateFile();
     await database.runTransaction((connection) => writeSettings(connection, retained));
     await writeMarker(privateDatabase, { pendingReset: null });
   } catch (error) {
@@ -36,7 +36,7 @@ export async function resetDatabases(
   databases: Databases,
   retained: RetainedSettings,
 ): Promise<void> {
-  await databases.privateDatabase.recreate();
+  await databases.privateDatabase.recreateFile();
   await writeMarker(databases.privateDatabase, { pendingReset: retained });
   await resetMainDatabase(databases, retained);
 }

@@ -2,7 +2,7 @@ import { MAX_MESSAGE_COUNT, type CoachMessage } from '../domain/coachMessages';
 import type { SqlConnection } from '../services/database';
 import { readSettings, writeSettings } from './settingsTable';
 
-export interface StoredChat {
+interface StoredChat {
   messages: readonly CoachMessage[];
   usedReplyIds: readonly string[];
 }

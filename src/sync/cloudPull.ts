@@ -19,7 +19,7 @@ import {
 import { getFailure, sendRequest, type CloudSession } from './cloudSession';
 
 /** All the pages of one pull, not yet applied. */
-export interface Pull {
+interface Pull {
   /** True when it started without a change token, so that it lists the whole zone. */
   isFull: boolean;
   /** Null when the zone has no generation record. */
@@ -51,7 +51,7 @@ async function fetchPages(
     // Change tags are too large to hold in memory. Storing them before their records is safe,
     // because no push starts until a pull has been applied.
     if (metadata.length > 0) {
-      await session.commit((connection) => writeCloudMetadata(connection, metadata));
+      await session.commitTransaction((connection) => writeCloudMetadata(connection, metadata));
     }
     session.reportProgress({ phase: 'pull', completedCount: pull.envelopesByName.size });
     pull.changeToken = page.changeToken;
@@ -61,7 +61,7 @@ async function fetchPages(
 }
 
 export async function fetchWholeZone(session: CloudSession): Promise<Pull> {
-  await session.commit(async (connection) => {
+  await session.commitTransaction(async (connection) => {
     await deleteCloudMetadata(connection);
     return { settings: { cloudChangeToken: null } };
   });
@@ -106,7 +106,7 @@ export function applyPull(
   pull: Pull,
   otherSettings: Partial<Settings> = {},
 ): Promise<void> {
-  return session.commit(async (connection) => {
+  return session.commitTransaction(async (connection) => {
     // The merge dequeues what the cloud has, which leaves queued exactly what it lacks.
     if (pull.isFull) await markAllRecordsDirty(connection);
     const envelopes = listCurrentEnvelopes(pull);

@@ -48,7 +48,7 @@ async function commitResults(
       metadata.push({ recordName, changeTag: null, isInvalid: false });
     }
   });
-  await session.commit(async (connection) => {
+  await session.commitTransaction(async (connection) => {
     await writeCloudMetadata(connection, metadata);
     await markRecordsSynced(connection, savedEnvelopes);
   });

@@ -129,7 +129,7 @@ describe('server limits', () => {
     expect(tablet.listLogs()).toHaveLength(2);
   });
 
-  test('holds are judged only after the last page of a pull', async () => {
+  test('holds are evaluated only after the last page of a pull', async () => {
     const { phone, tablet } = await createSyncedPair();
     const logs = buildDailyLogs([2, 2, 2]);
     for (const log of logs) await saveLog(phone.runtime, log);
@@ -189,7 +189,7 @@ describe('records from other versions', () => {
   });
 });
 
-test('a push that was in flight during a Delete all does not bring a log back', async () => {
+test('a push that was in flight during a Delete all does not restore a log', async () => {
   const { phone, tablet } = await createSyncedPair();
   await logUsualDrink(tablet.runtime, 1);
   runBeforeNextPush(tablet, async () => {

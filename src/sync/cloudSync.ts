@@ -15,7 +15,7 @@ import { commitSettings } from './syncContext';
 
 const MAX_CONFLICT_RETRY_COUNT = 3;
 
-/** Runs the wipe that Delete all owes the signed-in account, before any other request. */
+/** Runs any pending wipe of the signed-in account, before any other request. */
 async function openSession(context: CloudContext): Promise<CloudSession> {
   const accountId = await fetchAccountId(context);
   const session = { ...context, accountId };
@@ -61,7 +61,7 @@ async function pullChanges(session: CloudSession, generationId: string): Promise
   await applyPull(session, pull);
 }
 
-/** A conflict is settled by pulling again, because it does not always carry the server's copy. */
+/** A conflict is resolved by pulling again, because it does not always carry the server's copy. */
 async function exchangeChanges(
   session: CloudSession,
   generationId: string,

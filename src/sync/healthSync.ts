@@ -37,7 +37,7 @@ async function refreshPermission(context: SyncContext): Promise<boolean> {
   const isGranted = permission === 'granted';
   const { isHealthSyncEnabled, healthProblem } = context.getSettings();
   const hasChanged = isGranted ? healthProblem !== null : isHealthSyncEnabled;
-  if (hasChanged) await context.commit(createPermissionTask(permission));
+  if (hasChanged) await context.commitTransaction(createPermissionTask(permission));
   return isGranted;
 }
 
@@ -66,7 +66,7 @@ async function applyBatch(context: SyncContext, batch: HealthEntry[]): Promise<H
     if (await applyEntry(context, entry)) doneEntries.push(entry);
     else failedEntries.push(entry);
   }
-  await context.commit(async (connection) => {
+  await context.commitTransaction(async (connection) => {
     await markEntriesDone(connection, doneEntries);
     await markEntriesFailed(connection, failedEntries);
   });
@@ -93,7 +93,7 @@ async function applyPendingEntries(context: SyncContext): Promise<number> {
   return failedCount;
 }
 
-/** One run of health sync: the wipe that Delete all owes, then the ledger. */
+/** One run of health sync: any pending wipe, then the pending ledger entries. */
 export async function syncHealth(context: SyncContext): Promise<RunOutcome> {
   const { isHealthSyncEnabled, healthProblem, isHealthWipePending } = context.getSettings();
   const hasWork = isHealthSyncEnabled || healthProblem !== null || isHealthWipePending;
@@ -105,7 +105,7 @@ export async function syncHealth(context: SyncContext): Promise<RunOutcome> {
   }
   if (!context.getSettings().isHealthSyncEnabled) return { shouldRetry: false };
 
-  // Rejections are opaque, so only the permission tells a revocation from a passing failure.
+  // Errors are opaque, so only the permission distinguishes a revocation from a transient failure.
   const failedCount = await applyPendingEntries(context);
   return { shouldRetry: failedCount > 0 && (await refreshPermission(context)) };
 }

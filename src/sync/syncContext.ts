@@ -13,7 +13,7 @@ export interface TransactionResult {
 
 export type TransactionTask = (connection: SqlConnection) => Promise<TransactionResult | void>;
 
-/** What the state layer hands to one run of a sync. */
+/** The dependencies of one sync run, supplied by the state layer. */
 export interface SyncContext {
   services: Services;
   /** Aborted when the sync is turned off, by Delete all, and when the app closes. */
@@ -21,7 +21,7 @@ export interface SyncContext {
   getSettings(): Settings;
   runQuery: Database['runQuery'];
   /** Rejects, and writes nothing, once `signal` is aborted. */
-  commit(task: TransactionTask): Promise<void>;
+  commitTransaction(task: TransactionTask): Promise<void>;
 }
 
 export function assertNotAborted(signal: AbortSignal): void {
@@ -29,5 +29,5 @@ export function assertNotAborted(signal: AbortSignal): void {
 }
 
 export function commitSettings(context: SyncContext, settings: Partial<Settings>): Promise<void> {
-  return context.commit(async () => ({ settings }));
+  return context.commitTransaction(async () => ({ settings }));
 }

@@ -3,7 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { CancelTimer } from '../services/clock';
 import type { Services } from '../services/services';
 
-/** Long enough for a commit to render before its outside work starts. */
+/** Long enough for a commit to render before the sync run starts. */
 export const SYNC_DELAY_MS = 500;
 const FIRST_RETRY_DELAY_MS = 5_000;
 export const MAX_RETRY_DELAY_MS = 15 * millisecondsInMinute;

@@ -7,7 +7,7 @@ function getVersionId(log: CanLog) {
 }
 
 /**
- * The oracle. It knows nothing of stamps: it tracks, for each log, the acknowledged saves and
+ * The oracle. It does not use stamps: it tracks, for each log, the acknowledged saves and
  * deletes that no later action replaced. The final state must be one of those.
  */
 export function createLogHistory() {

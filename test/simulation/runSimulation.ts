@@ -48,7 +48,7 @@ async function runSyncRound(cluster: Cluster) {
   return statusTypes.every((type) => type === 'synced');
 }
 
-/** Ends after two good rounds in a row: one in which all push, and one in which all pull. */
+/** Ends after two consecutive synced rounds: one in which all push, and one in which all pull. */
 async function syncAllDevices(cluster: Cluster) {
   for (const device of cluster.devices) {
     // A day on, no log is in any device's future, which the health store would refuse.
@@ -96,7 +96,7 @@ async function runScenario(cluster: Cluster) {
   await user.deleteAll(cluster, device);
   await runRandomSteps(cluster, 25);
   await syncAllDevices(cluster);
-  assert.equal(cluster.staleDevices.size, 0, 'A device did not notice the Delete all');
+  assert.equal(cluster.staleDevices.size, 0, 'A device did not detect the Delete all');
   assertInvariants(cluster);
 }
 

@@ -3,7 +3,7 @@ import { wrapTimeOfDay } from '../../src/domain/time';
 import { createRandom, type Random } from '../simulation/random';
 import { buildPlan, buildProfile, buildQuit, ENERGY_DRINK, getInstant, UTC } from './builders';
 
-export interface UserModel {
+interface UserModel {
   name: string;
   /** The kind of the planted event and of the noise events. */
   eventKind: 'can' | 'craving';

@@ -1,7 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
 
-export type ManualClock = ReturnType<typeof createManualClock>;
-
 function createOffsetReader(timeZone: string) {
   if (timeZone === 'UTC') return () => 0;
   const format = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' });

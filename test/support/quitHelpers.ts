@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { LogDraft } from '../../src/domain/logDraft';
 import type { PlanChoice } from '../../src/domain/plans';
 import type { QuizAnswers } from '../../src/domain/profile';
 import { logUsualDrink } from '../../src/state/logActions';
 import { ENERGY_DRINK } from './builders';
 import { createTestDevice, type TestDevice } from './testDevice';
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
 
 /** A device at 08:00 UTC on Day 1. The default is a steady taper from 3 cans. */
 export async function createOnboardedDevice(
@@ -24,7 +21,7 @@ export async function createOnboardedDevice(
 export async function advanceDays(device: TestDevice, dayCount: number, cansPerDay = 0) {
   for (let index = 0; index < dayCount; index += 1) {
     if (cansPerDay > 0) await logUsualDrink(device.runtime, cansPerDay);
-    await device.resumeApp(device.clock.getNow() + DAY_MS);
+    await device.resumeApp(device.clock.getNow() + millisecondsInDay);
   }
 }
 

@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import fc from 'fast-check';
 import { addDays } from '../../src/domain/days';
 import { HEALTH_FLAGS } from '../../src/domain/doseNotices';
@@ -15,9 +16,6 @@ import {
   START_DATE,
   UTC,
 } from './builders';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 const minuteOfDay = fc.nat(1439);
 const speed = fc.constantFrom(null, 'steady', 'hard');
@@ -91,7 +89,8 @@ function buildEvents(scenario: Scenario, startedAt: number, now: number) {
   for (const [habitIndex, habit] of scenario.habits.entries()) {
     const dayCount = scenario.dayNumber - habit.stoppedDaysAgo;
     for (let dayIndex = 0; dayIndex < dayCount; dayIndex += habit.intervalDays) {
-      const instant = startedAt + dayIndex * DAY_MS + habit.minute * MINUTE_MS;
+      const instant =
+        startedAt + dayIndex * millisecondsInDay + habit.minute * millisecondsInMinute;
       if (instant > now) break;
       const id = `${habitIndex}-${dayIndex}`;
       const time = createLogTime(instant, UTC, scenario.dayEndHour);
@@ -107,8 +106,9 @@ function buildEvents(scenario: Scenario, startedAt: number, now: number) {
 
 function buildSample(scenario: Scenario) {
   const { bedtime, sleepHours, wreckedMornings, halfLifeHours, dayEndHour, dayNumber } = scenario;
-  const createdAt = getInstant(1, '00:00') + dayEndHour * 60 * MINUTE_MS;
-  const now = createdAt + (dayNumber - 1) * DAY_MS + scenario.minute * MINUTE_MS;
+  const createdAt = getInstant(1, '00:00') + dayEndHour * 60 * millisecondsInMinute;
+  const now =
+    createdAt + (dayNumber - 1) * millisecondsInDay + scenario.minute * millisecondsInMinute;
   const profile = buildProfile({
     createdAt,
     bedtime,
@@ -136,7 +136,7 @@ function buildSample(scenario: Scenario) {
   }
   return {
     quit: buildQuit(now, { ...bodies, hold }, { healthFlags: scenario.healthFlags }),
-    lastSymptomAt: scenario.symptomAgeDays && now - scenario.symptomAgeDays * DAY_MS,
+    lastSymptomAt: scenario.symptomAgeDays && now - scenario.symptomAgeDays * millisecondsInDay,
   };
 }
 

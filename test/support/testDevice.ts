@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createFakeCloud, createFakeCloudState } from '../../dev/fakes/fakeCloud';
 import { createFakeCloudServer, type FakeCloudServer } from '../../dev/fakes/fakeCloudServer';
+import { createFakeCoachModel, createFakeCoachModelState } from '../../dev/fakes/fakeCoachModel';
 import { createFakeEvents } from '../../dev/fakes/fakeEvents';
 import { createFakeHealth, createFakeHealthState } from '../../dev/fakes/fakeHealth';
+import { createFakeLinks } from '../../dev/fakes/fakeLinks';
 import { createFakeReminders, createFakeRemindersState } from '../../dev/fakes/fakeReminders';
 import {
   createFakeSubscription,
@@ -49,20 +51,12 @@ export function createTestServices(options: TestDeviceOptions = {}) {
   const defaults: Services = {
     clock,
     cloud: createFakeCloud(fakeStates.cloud, { clock, server: cloudServer }),
-    coachModel: {
-      getAvailability: async () => 'deviceNotEligible',
-      respond: async () => ({ ok: false, code: 'assetsUnavailable' }),
-    },
+    coachModel: createFakeCoachModel(createFakeCoachModelState()),
     databases,
     events,
     files,
     health: createFakeHealth(fakeStates.health, { clock }),
-    links: {
-      getInitialUrl: async () => null,
-      addUrlListener: () => () => undefined,
-      openUrl: async () => undefined,
-      openSystemSettings: async () => undefined,
-    },
+    links: createFakeLinks(),
     locale: TEST_LOCALE,
     reminders: createFakeReminders(fakeStates.reminders, { clock }),
     subscription: createFakeSubscription(fakeStates.subscription, { clock }),

@@ -96,7 +96,7 @@ export function composeBankReply(
   usedReplyIds: readonly string[],
 ): BankResult {
   const bestReply = selectReply(listCandidates(meaning), facts, userText, usedReplyIds);
-  // A driver hears the safety order again rather than an invitation to keep typing.
+  // A driver gets the safety order again rather than an invitation to keep typing.
   const isExhausted =
     meaning.kind === 'followUp' &&
     meaning.topic !== 'driving' &&

@@ -1,11 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { TEST_FORMATTER } from '../../../test/support/builders';
 import { sampleQuits } from '../../../test/support/randomQuits';
-import {
-  computeExpectedValues,
-  hasUnverifiedNumber,
-  parseClaims,
-} from '../../../test/support/replyOracle';
+import { computeExpectedValues } from '../../../test/support/replyOracle/expectedValues';
+import { hasUnverifiedNumber, parseClaims } from '../../../test/support/replyOracle/parseClaims';
 import { LESSONS } from '../../content/lessons/lessons';
 import {
   AGREEMENTS,
@@ -81,7 +78,7 @@ test('every driving reply and follow-up tells a sleepy driver to stop', () => {
   }
 });
 
-describe(`in ${SAMPLE_COUNT} random states`, { timeout: 120_000 }, () => {
+describe(`in ${SAMPLE_COUNT} random states`, () => {
   // The bank never answers during an acute dose notice.
   const samples = sampleQuits(SAMPLE_COUNT, SEED)
     .filter(({ quit }) => quit.outlook.doseNotice?.level !== 'acute')

@@ -6,7 +6,7 @@ import { tokenizeText } from './tokenizeText';
 export type ConceptList = Readonly<Record<string, readonly string[]>>;
 
 /** Returns the names of the concepts in `tokens`, in order of occurrence. */
-export type ConceptMatcher = (tokens: readonly string[]) => string[];
+type ConceptMatcher = (tokens: readonly string[]) => string[];
 
 /** Shorter words are too often one edit away from an unrelated word. */
 const MIN_FUZZY_WORD_LENGTH = 7;

@@ -7,7 +7,7 @@ const REPEATED_LETTERS = /([a-z])\1{2,}/g;
 const TOKEN = /[a-z0-9]+|[?$£€]|[\u2600-\u27bf]|[\u{1f300}-\u{1f3fa}]|[\u{1f400}-\u{1faff}]/gu;
 
 /** Lowercases `text`, removes accents and apostrophes, and shortens letter runs to two. */
-export function normalizeText(text: string): string {
+function normalizeText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()

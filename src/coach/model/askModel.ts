@@ -25,9 +25,9 @@ const PROBLEMS_BY_CODE: Record<ModelErrorCode, ModelProblem> = {
 
 async function requestResponse(model: CoachModel, prompt: Prompt): Promise<ModelResponse> {
   const { systemPrompt, history, userText } = prompt;
-  const response = await model.respond(systemPrompt, history, userText);
+  const response = await model.generateResponse(systemPrompt, history, userText);
   const shouldRetry = !response.ok && response.code === 'contextOverflow' && history.length > 0;
-  return shouldRetry ? model.respond(systemPrompt, [], userText) : response;
+  return shouldRetry ? model.generateResponse(systemPrompt, [], userText) : response;
 }
 
 /** Never rejects. */

@@ -21,12 +21,12 @@ const MAX_CLAUSE_LENGTH = 14;
 const MAX_MESSAGE_LENGTH = 32;
 
 const WHOLE_MESSAGE_THRESHOLDS = { urgent: 0.8, unsure: 0.06, caution: 0.25 };
-/** Every part of a message is another chance of a false alarm, so a part must score higher. */
+/** Each part of a message can be a false positive, so a part must score higher. */
 const PART_THRESHOLDS = { urgent: 0.9, unsure: 0.35, caution: 0.6 };
 /** Cautions share words with emergencies, so their probability raises the `unsure` threshold. */
 const CAUTION_PENALTY = 0.15;
 
-/** Combines the rules with `model`. Either can raise an alarm, and neither can cancel one. */
+/** Combines the rules with `model`. Either can flag a message, and neither can clear a flag. */
 export function assessMessage(model: LinearModel<TrainedLabel>, text: string): SafetyAssessment {
   const clauseTokens = parseClauses(text);
   const tokens = clauseTokens.flat();

@@ -4,8 +4,6 @@ import { assessMessage, type SafetyAssessment } from './assessMessage';
 import { TRAINED_LABELS } from './safetyFeatures';
 import encodedModel from './weights.generated.json';
 
-export type { SafetyAssessment };
-
 const MODEL = decodeModel(encodedModel, TRAINED_LABELS);
 
 export function assessSafety(text: string): SafetyAssessment {

@@ -63,7 +63,7 @@ function combinePatterns(patterns: readonly RegExp[]): RegExp {
 const FIGURE_OF_SPEECH = combinePatterns(FIGURES_OF_SPEECH);
 const DENIAL = combinePatterns(DENIALS);
 
-/** Takes back a denial made in another clause: "I had no chest pain, but now I do". */
+/** Negates a denial made in another clause: "I had no chest pain, but now I do". */
 const RETRACTION =
   /\b(now (i (do|am)|it (is|does)|there is)|i do now|(is|are|came) back|just started)\b/;
 

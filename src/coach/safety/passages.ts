@@ -1,7 +1,7 @@
 import { findConcepts } from './findConcepts';
 import type { Tokens } from './parseClauses';
 
-/** A run of tokens that the rules and the model judge on its own. */
+/** A run of tokens that the rules and the model evaluate independently. */
 export interface Passage {
   tokens: Tokens;
   concepts: ReadonlySet<string>;

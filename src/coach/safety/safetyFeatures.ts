@@ -34,7 +34,7 @@ function listPairs(names: readonly string[]): string[] {
   );
 }
 
-/** Two heart concepts give "heart1" and "heart2", so rare concepts share what common ones teach. */
+/** Two heart concepts give "heart1" and "heart2", so rare and common concepts share weights. */
 function listConceptCounts(concepts: readonly string[]): string[] {
   const counts = URGENT_LABELS.flatMap((label) =>
     concepts

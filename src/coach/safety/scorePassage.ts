@@ -3,7 +3,7 @@ import { rankLabels, type LinearModel } from '../classifier/linearModel';
 import type { Passage } from './passages';
 import { extractPassageFeatures, type TrainedLabel } from './safetyFeatures';
 
-export interface Score {
+interface Score {
   /** The most probable urgent label. */
   urgentLabel: UrgentLabel;
   /** The sum over all urgent labels. */

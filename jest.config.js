@@ -13,7 +13,7 @@ function createProject(platform) {
   const babelTransformer = [
     'babel-jest',
     {
-      presets: [require.resolve('babel-preset-expo', { paths: [require.resolve('expo')] })],
+      presets: ['babel-preset-expo'],
       // Metro implements import(), and Jest does not.
       plugins: ['@babel/plugin-transform-dynamic-import'],
       caller: { name: 'metro', bundler: 'jest', platform },
@@ -25,8 +25,6 @@ function createProject(platform) {
     roots: ['<rootDir>/platform', '<rootDir>/test/native'],
     testMatch: ['**/*.test.tsx', `**/*.test.${platform}.tsx`],
     resolver: '<rootDir>/test/native/support/resolver.js',
-    // expo-font imports expo-asset, which npm nests under expo. Expo's Metro resolver searches there too.
-    modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
     transform: { '\\.[jt]sx?$': babelTransformer, '\\.mjs$': babelTransformer },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],

@@ -47,7 +47,7 @@ export function isCountedAsCan(log: CanLog, { profile, schedule }: DayRules): bo
   if (log.drink.kind !== 'energy' || log.day < profile.startDate) return false;
   const { mode, startDate } = schedule.firstPlan;
   const precedesColdStart =
-    mode === 'cold' && log.day === startDate && log.loggedAt < profile.createdAt;
+    mode === 'cold' && startDate === profile.startDate && log.loggedAt < profile.createdAt;
   return !precedesColdStart;
 }
 

@@ -119,3 +119,9 @@ describe('withdrawal', () => {
     );
   });
 });
+
+it('defers withdrawal while a daily coffee continues', () => {
+  const log = [2, 3].map((dayNumber) => buildLog(getInstant(dayNumber, '08:00'), 1, COFFEE));
+  const quit = buildQuit(getInstant(4, '07:00'), { log, plan: [buildPlan(COLD_TURKEY)] });
+  expect(quit.outlook.withdrawal?.stage).toBe('deferred');
+});

@@ -20,6 +20,7 @@ import {
   deleteCustomDrink,
   keepQuit,
   saveCustomDrink,
+  setDayEnd,
   setHealthFlags,
   updateProfile,
   updateQuizAnswers,
@@ -32,7 +33,7 @@ describe('a day end of 06:00', () => {
       timeZone: 'Europe/Berlin',
     });
     await device.startQuit({}, { baselineCans: 2 });
-    await updateProfile(device.runtime, { dayEndHour: 6 });
+    await setDayEnd(device.runtime, 6);
     return device;
   }
 
@@ -73,14 +74,21 @@ describe('a day end of 06:00', () => {
     const device = await createNightWorkerDevice('2027-01-05T02:00+01:00');
     await logUsualDrink(device.runtime, 1);
     await saveLogDraft(device.runtime, buildDraft());
-    expect(device.getQuit().progress.today).toMatchObject({ day: '2027-01-05', cans: 2 });
+    expect(device.getQuit().progress).toMatchObject({ dayNumber: 1, today: { cans: 2 } });
+  });
+
+  it('starts Day 2 before the next shift of someone who onboards at 02:00', async () => {
+    const device = await createNightWorkerDevice('2027-01-05T02:00+01:00');
+    await logUsualDrink(device.runtime, 1);
+    await device.resumeApp(Date.parse('2027-01-05T22:00+01:00'));
+    expect(device.getQuit().progress).toMatchObject({ dayNumber: 2, today: { cans: 0 } });
   });
 
   it('leaves saved logs on their day', async () => {
     const device = await createOnboardedDevice();
     await device.resumeApp(getInstant(3, '02:00'));
     await logUsualDrink(device.runtime, 1);
-    await updateProfile(device.runtime, { dayEndHour: 6 });
+    await setDayEnd(device.runtime, 6);
     expect(device.listLogs()).toMatchObject([{ day: getDay(3) }]);
   });
 });

@@ -1,3 +1,4 @@
+import { createDayEndEdits } from '../domain/dayEnd';
 import type { HealthFlag } from '../domain/doseNotices';
 import type { Drink } from '../domain/drinks';
 import { createDeleteEdit, createPutEdit } from '../domain/envelope';
@@ -8,6 +9,12 @@ import { requireQuit, type Runtime } from './runtime';
 export function updateProfile(runtime: Runtime, values: Partial<Profile>): Promise<void> {
   return commitChanges(runtime, (state) => ({
     edits: [createPutEdit('profile', { ...requireQuit(state).profile, ...values })],
+  }));
+}
+
+export function setDayEnd(runtime: Runtime, dayEndHour: number): Promise<void> {
+  return commitChanges(runtime, (state) => ({
+    edits: createDayEndEdits(requireQuit(state), dayEndHour),
   }));
 }
 

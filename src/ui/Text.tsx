@@ -4,7 +4,7 @@ import { FONTS, useColors, type ColorRole } from './theme';
 
 const CAPITALS = { fontFamily: FONTS.display, textTransform: 'uppercase' } as const;
 
-export const TEXT_STYLES = StyleSheet.create({
+const TEXT_STYLES = StyleSheet.create({
   hero: { fontFamily: FONTS.display, fontSize: 144, lineHeight: 156 },
   timer: { fontFamily: FONTS.display, fontSize: 72, lineHeight: 86, fontVariant: ['tabular-nums'] },
   display: { ...CAPITALS, fontSize: 48, lineHeight: 54 },
@@ -21,7 +21,7 @@ export const TEXT_STYLES = StyleSheet.create({
   tab: { fontFamily: FONTS.body, fontSize: 12, lineHeight: 16 },
 });
 
-export type TextVariant = keyof typeof TEXT_STYLES;
+type TextVariant = keyof typeof TEXT_STYLES;
 
 export const MAX_FONT_SCALE = 2.4;
 
@@ -38,7 +38,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   label: 1.7,
 };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorRole;
   isCentered?: boolean;

@@ -35,7 +35,7 @@ export function Input({ label, isInvalid = false, style, ...props }: InputProps)
   );
 }
 
-export type TextFieldProps = FieldProps & TextInputProps;
+type TextFieldProps = FieldProps & TextInputProps;
 
 export function TextField({ label, hint, error, ...props }: TextFieldProps): ReactNode {
   return (

@@ -23,7 +23,7 @@ const DARK_COLORS = {
 
 export type Colors = typeof DARK_COLORS;
 export type ColorRole = keyof Colors;
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 
 const LIGHT_COLORS: Colors = {
   background: '#F3F1E7',

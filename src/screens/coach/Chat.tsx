@@ -48,7 +48,7 @@ export function Chat(): ReactNode {
       : null;
 
   function sendDraft(): void {
-    if (text !== '' && !lengthError) send.run({ text }, true);
+    if (text !== '' && !lengthError) send.runAction({ text }, true);
   }
 
   return (
@@ -59,7 +59,7 @@ export function Chat(): ReactNode {
           {messages && (
             <MessageList
               messages={messages}
-              onOption={({ label, intent }) => send.run({ text: label, intent }, false)}
+              onOption={({ label, intent }) => send.runAction({ text: label, intent }, false)}
             />
           )}
           {!messages && !hasLoadFailed && <ActivityIndicator aria-label="Loading the chat" />}

@@ -48,7 +48,7 @@ export function FormSheet<Value>({
   ) : (
     <>
       <Message text={showsErrors && value === null ? 'Check the marked fields.' : submit.error} />
-      <Button label={submitLabel} onPress={submit.run} />
+      <Button label={submitLabel} onPress={submit.runAction} />
     </>
   );
 

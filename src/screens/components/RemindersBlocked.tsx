@@ -10,7 +10,7 @@ export function RemindersBlocked(): ReactNode {
   return (
     <>
       <Message text="Reminders are blocked. Allow notifications for this app in Settings." />
-      <TextButton label="Open Settings" onPress={openSettings.run} />
+      <TextButton label="Open Settings" onPress={openSettings.runAction} />
       <Message text={openSettings.error} />
     </>
   );

@@ -14,13 +14,11 @@ const OPTIONS = TRIGGERS.map((trigger) => ({ value: trigger, label: TRIGGER_LABE
 export function TriggerPicker({ cravingId }: { cravingId: string }): ReactNode {
   const runtime = useRuntime();
   const craving = useAppState((state) => state.records.craving.get(cravingId));
-  const tag = useAsyncAction(async (trigger: Trigger) => {
-    if (craving) await tagCraving(runtime, craving, trigger);
-  });
+  const tag = useAsyncAction((trigger: Trigger) => tagCraving(runtime, { id: cravingId }, trigger));
   if (!craving) return null;
   return (
     <Field label={LABEL} error={tag.error}>
-      <ChipGroup label={LABEL} options={OPTIONS} value={craving.trigger} onChange={tag.run} />
+      <ChipGroup label={LABEL} options={OPTIONS} value={craving.trigger} onChange={tag.runAction} />
     </Field>
   );
 }

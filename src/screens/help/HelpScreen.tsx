@@ -44,7 +44,7 @@ export function HelpScreen({ navigation }: RootScreenProps<'Help'>): ReactNode {
           label={`Call ${emergency.number}`}
           variant="danger"
           icon={Phone}
-          onPress={() => dial.run(emergency)}
+          onPress={() => dial.runAction(emergency)}
         />
       )}
       {otherLines.length > 0 && (
@@ -55,7 +55,7 @@ export function HelpScreen({ navigation }: RootScreenProps<'Help'>): ReactNode {
               title={`${CHANNELS[line.channel].verb} ${line.number}`}
               detail={[line.name, line.note].filter(Boolean).join('. ')}
               trailing={<Icon glyph={CHANNELS[line.channel].glyph} color="danger" />}
-              onPress={() => dial.run(line)}
+              onPress={() => dial.runAction(line)}
             />
           ))}
         </List>

@@ -7,7 +7,7 @@ const PENDING_DELAY_MS = 120;
 
 export interface AsyncAction<Args extends unknown[]> {
   /** Does nothing while an earlier call is pending, so that a double tap acts once. Never rejects. */
-  run(...args: Args): Promise<void>;
+  runAction(...args: Args): Promise<void>;
   isPending: boolean;
   /** `failureMessage` after a rejection, until the next call. */
   error: string | null;
@@ -38,7 +38,7 @@ export function useAsyncAction<Args extends unknown[]>(
   }
 
   return {
-    run: runAction,
+    runAction,
     isPending: status === 'pending',
     error: status === 'failed' ? failureMessage : null,
   };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-export interface FormState<Form> {
+interface FormState<Form> {
   form: Form;
   updateForm(values: Partial<Form>): void;
   isDirty: boolean;

@@ -67,7 +67,12 @@ export function LogScreen({ navigation, route }: RootScreenProps<'Log'>): ReactN
       <Message text={save.error ?? remove.error} />
       <Row isWrapping>
         {original && (
-          <Button label="Delete" variant="secondary" isInRow onPress={() => remove.run(original)} />
+          <Button
+            label="Delete"
+            variant="secondary"
+            isInRow
+            onPress={() => remove.runAction(original)}
+          />
         )}
         {offersPanic && (
           <Button
@@ -77,7 +82,7 @@ export function LogScreen({ navigation, route }: RootScreenProps<'Log'>): ReactN
             onPress={() => navigation.replace('Panic')}
           />
         )}
-        <Button label="Save" isInRow onPress={save.run} />
+        <Button label="Save" isInRow onPress={save.runAction} />
       </Row>
     </>
   );

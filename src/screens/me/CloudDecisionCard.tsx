@@ -25,12 +25,12 @@ export function CloudDecisionCard({ reason }: { reason: CloudDecisionReason }): 
     <Card accent="caffeine">
       <Text>{CLOUD_DECISION_TEXT[reason]}</Text>
       <Text variant="strong">What should happen to the data on this device?</Text>
-      <Button label="Keep it here only" onPress={keepLocal.run} />
+      <Button label="Keep it here only" onPress={keepLocal.runAction} />
       <Button
         label="Upload it to iCloud"
         variant="secondary"
         isBusy={upload.isPending}
-        onPress={upload.run}
+        onPress={upload.runAction}
       />
       <TextButton
         label="Delete it from this device"

@@ -57,7 +57,7 @@ export function CustomDrinksSheet({ onClose }: { onClose(): void }): ReactNode {
                   label={`Delete ${drink.name}`}
                   icon={Trash}
                   color="muted"
-                  onPress={() => remove.run(drink)}
+                  onPress={() => remove.runAction(drink)}
                 />
               )}
             </Row>
@@ -67,7 +67,7 @@ export function CustomDrinksSheet({ onClose }: { onClose(): void }): ReactNode {
       {deletedDrink && (
         <>
           <Message tone="info" text={`Deleted ${deletedDrink.name}. Its logs stay.`} />
-          <TextButton label="Undo" onPress={() => undo.run(deletedDrink)} />
+          <TextButton label="Undo" onPress={() => undo.runAction(deletedDrink)} />
         </>
       )}
       <Message text={remove.error ?? undo.error} />

@@ -23,12 +23,12 @@ export function DataSection({ onDeleted }: { onDeleted?(): void }): ReactNode {
         <NavigationRow
           title="Export backup"
           detail="A JSON file that you can restore. No chat or health flags."
-          onPress={() => exportJob.run((onProgress) => exportBackup(runtime, onProgress))}
+          onPress={() => exportJob.runAction((onProgress) => exportBackup(runtime, onProgress))}
         />
         <NavigationRow
           title="Export logs as CSV"
           detail="For spreadsheets"
-          onPress={() => exportJob.run((onProgress) => exportLogsCsv(runtime, onProgress))}
+          onPress={() => exportJob.runAction((onProgress) => exportLogsCsv(runtime, onProgress))}
         />
         <NavigationRow
           title="Restore from a file"

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { MAX_DAY_END_HOUR } from '../../domain/profile';
-import { updateProfile } from '../../state/profileActions';
+import { setDayEnd } from '../../state/profileActions';
 import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
 import { describeDayEnd } from '../../content/labels';
@@ -14,7 +14,7 @@ export function DayEndSheet({ onClose }: { onClose(): void }): ReactNode {
     <FormSheet
       title="Day end"
       value={hour}
-      onSubmit={(dayEndHour) => updateProfile(runtime, { dayEndHour })}
+      onSubmit={(dayEndHour) => setDayEnd(runtime, dayEndHour)}
       onClose={onClose}
     >
       <Stepper

@@ -29,7 +29,7 @@ export function DeleteDialog({ scope, onCancel, onDeleted }: DeleteDialogProps):
         label: 'Delete all',
         variant: 'danger',
         isBusy: remove.isPending,
-        onPress: remove.run,
+        onPress: remove.runAction,
       }}
       onCancel={onCancel}
     >

@@ -13,7 +13,7 @@ export function HealthFlagSection(): ReactNode {
   const save = useAsyncAction((newFlags: HealthFlag[]) => setHealthFlags(runtime, newFlags));
   return (
     <Section title="Health flags">
-      <HealthFlagList flags={flags} onChange={save.run} />
+      <HealthFlagList flags={flags} onChange={save.runAction} />
       <Message text={save.error} />
     </Section>
   );

@@ -58,7 +58,7 @@ export function ReminderSection(): ReactNode {
           title="Daily reminders"
           detail="With Log a can and Panic one tap away"
           isOn={status !== 'off'}
-          onChange={toggle.run}
+          onChange={toggle.runAction}
         />
         <NavigationRow
           title="Reminder times"

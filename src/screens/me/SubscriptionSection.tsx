@@ -42,7 +42,7 @@ export function SubscriptionSection(): ReactNode {
         <NavigationRow
           title="Manage subscription"
           detail={`Change or cancel it in ${services.subscription.displayName}`}
-          onPress={() => manage.run()}
+          onPress={() => manage.runAction()}
         />
       </List>
       <Message text={manage.error} />

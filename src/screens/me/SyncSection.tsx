@@ -35,7 +35,7 @@ export function SyncSection(): ReactNode {
           title="Health sync"
           detail={`Writes your caffeine to ${healthName}. Reads nothing.`}
           isOn={settings.isHealthSyncEnabled}
-          onChange={toggleHealth.run}
+          onChange={toggleHealth.runAction}
         />
       </List>
       <Message
@@ -47,7 +47,7 @@ export function SyncSection(): ReactNode {
             title="iCloud sync"
             detail={describeCloudStatus(cloudStatus, formatter, services.clock)}
             isOn={settings.isCloudSyncEnabled}
-            onChange={toggleCloud.run}
+            onChange={toggleCloud.runAction}
           />
         ) : (
           <ListRow

@@ -43,8 +43,8 @@ export function PanicQuestion({
     <Button label="Back to it" variant="inverse" onPress={onClose} />
   ) : (
     <Row isWrapping>
-      <Button label="No" variant="secondary" isInRow onPress={() => answer.run(false)} />
-      <Button label="Yes" variant="inverse" isInRow onPress={() => answer.run(true)} />
+      <Button label="No" variant="secondary" isInRow onPress={() => answer.runAction(false)} />
+      <Button label="Yes" variant="inverse" isInRow onPress={() => answer.runAction(true)} />
     </Row>
   );
 

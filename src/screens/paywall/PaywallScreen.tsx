@@ -15,7 +15,7 @@ export function FirstPaywallScreen(): ReactNode {
   const dismiss = useAsyncAction(() => dismissFirstPaywall(runtime));
   return (
     <Screen footer={dismiss.error ? <Message text={dismiss.error} /> : undefined}>
-      <PaywallContent onDecline={dismiss.run} />
+      <PaywallContent onDecline={dismiss.runAction} />
     </Screen>
   );
 }

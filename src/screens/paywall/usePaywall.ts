@@ -52,8 +52,8 @@ export function usePaywall(): Paywall {
     offer,
     isBusy: storeCall.isPending || (offer === null && !shownMessage.text),
     message: shownMessage,
-    reloadOffer: () => storeCall.run(() => fetchOffer(runtime).then(setOffer)),
-    startPurchase: () => storeCall.run(requestPurchase),
-    restorePurchase: () => storeCall.run(requestRestore),
+    reloadOffer: () => storeCall.runAction(() => fetchOffer(runtime).then(setOffer)),
+    startPurchase: () => storeCall.runAction(requestPurchase),
+    restorePurchase: () => storeCall.runAction(requestRestore),
   };
 }

@@ -34,7 +34,7 @@ export function DangerHourCard({ dangerHour }: { dangerHour: DangerHour | null }
             <ToggleRow
               title="Remind me 15 minutes ahead"
               isOn={status !== 'off'}
-              onChange={toggle.run}
+              onChange={toggle.runAction}
             />
           </View>
           {status === 'blocked' && <RemindersBlocked />}

@@ -56,7 +56,7 @@ export function QuitChoiceScreen({ navigation, route }: RootScreenProps<'QuitCho
         <HealthFlagList flags={healthFlags} onChange={setHealthFlags} />
         <Message text={start.error} />
         {/* Not pinned, so that nobody starts without passing the health flags. */}
-        <Button label="Start my quit" onPress={start.run} />
+        <Button label="Start my quit" onPress={start.runAction} />
       </PlanPreview>
     </Screen>
   );

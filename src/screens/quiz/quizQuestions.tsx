@@ -117,7 +117,7 @@ function MorningsFields({ form, errors, onChange, onSubmit }: QuestionProps): Re
   );
 }
 
-export interface QuizQuestion {
+interface QuizQuestion {
   title: string;
   fieldNames: (keyof QuizForm)[];
   Fields: ComponentType<QuestionProps>;

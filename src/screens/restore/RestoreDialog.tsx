@@ -41,7 +41,7 @@ export function RestoreDialog({ preview, onRestored, onCancel }: RestoreDialogPr
   ].filter(({ count }) => count > 0);
 
   function startRestore(): void {
-    job.run((onProgress) => restoreBackup(runtime, preview, onProgress).then(onRestored));
+    job.runAction((onProgress) => restoreBackup(runtime, preview, onProgress).then(onRestored));
   }
 
   return (

@@ -37,7 +37,7 @@ export function useFileRestore(): FileRestore {
   }
 
   return {
-    pickFile: () => job.run(readBackup),
+    pickFile: () => job.runAction(readBackup),
     feedback: (
       <>
         <JobStatus label="Reading the backup" job={job} />

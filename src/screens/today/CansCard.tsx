@@ -41,9 +41,11 @@ export function CansCard({ quit }: { quit: Quit }): ReactNode {
           // When it would go over target, a yellow button would read as an invitation.
           variant={cansLeft >= 1 ? 'primary' : 'secondary'}
           isInRow
-          onPress={() => logUsual.run(1)}
+          onPress={() => logUsual.runAction(1)}
         />
-        {cansLeft === 0.5 && <Button label="Log half" isInRow onPress={() => logUsual.run(0.5)} />}
+        {cansLeft === 0.5 && (
+          <Button label="Log half" isInRow onPress={() => logUsual.runAction(0.5)} />
+        )}
         <Button
           label="Log a can"
           variant="secondary"

@@ -37,7 +37,7 @@ export const NextSteps = memo(function NextSteps(): ReactNode {
             title="Turn on reminders"
             detail="Two a day, and one when your ten minutes end"
             leading={<Icon glyph={Bell} color="muted" />}
-            onPress={() => enableReminders.run()}
+            onPress={() => enableReminders.runAction()}
           />
         )}
       </List>

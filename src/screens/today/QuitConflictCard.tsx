@@ -43,7 +43,7 @@ export function QuitConflictCard({ profiles }: { profiles: readonly Profile[] })
           />
         ))}
       </List>
-      <Button label="Keep this quit" onPress={keep.run} />
+      <Button label="Keep this quit" onPress={keep.runAction} />
       <Message text={keep.error} />
     </Card>
   );

@@ -60,7 +60,7 @@ export function RollCallCard({ days }: RollCallProps): ReactNode {
         nothing logged. A true streak is the only kind worth having.
       </Text>
       <Row isWrapping>
-        <Button label="Held the line" isInRow onPress={confirmHeld.run} />
+        <Button label="Held the line" isInRow onPress={confirmHeld.runAction} />
         <Button label="Slipped" variant="secondary" isInRow onPress={() => setIsPicking(true)} />
       </Row>
       <Message text={confirmHeld.error} />

@@ -36,7 +36,7 @@ export function WelcomeRestore(): ReactNode {
         }
       />
       <Row isWrapping style={styles.links}>
-        {cloud && <TextButton label="Restore from iCloud" onPress={cloudRestore.run} />}
+        {cloud && <TextButton label="Restore from iCloud" onPress={cloudRestore.runAction} />}
         <TextButton label="Restore from a file" onPress={fileRestore.pickFile} />
       </Row>
     </>

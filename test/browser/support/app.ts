@@ -1,7 +1,7 @@
 import { test as baseTest, expect, type FileChooser, type Page } from '@playwright/test';
 
 /** A Friday afternoon in New York, the default time zone of the tests. */
-export const DEFAULT_TIME = '2027-01-08T14:30:00-05:00';
+const DEFAULT_TIME = '2027-01-08T14:30:00-05:00';
 
 const DEFAULT_ANSWERS = {
   cans: '4',

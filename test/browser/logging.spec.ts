@@ -157,16 +157,14 @@ test('dragging across the curve reads out the time and the load', async ({ app, 
 test('the Log sheet shows the crash and the bedtime load before saving', async ({ app, page }) => {
   await app.pressButton('Log a can');
 
-  await expect(page.getByRole('dialog')).toContainText(
-    /Crash at about 7:30\sPM\. 49 mg at bedtime/,
-  );
+  await expect(page.getByRole('dialog')).toContainText(/Crash at about 7:30\sPM\.49 mg at bedtime/);
 });
 
 test('a can that would break the day offers Panic first', async ({ app, page }) => {
   await app.logCan();
   await app.logCan();
   await app.pressButton('Log a can');
-  await expect(app.getText('This breaks the day: 3 cans against 2.5.')).toBeVisible();
+  await expect(app.getText('Monster Original breaks the day: 3 cans against 2.5.')).toBeVisible();
   await app.pressButton(/^Panic first/);
 
   await expect(page.getByRole('timer')).toBeVisible();

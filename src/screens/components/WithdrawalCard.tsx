@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { WITHDRAWAL_TEXT } from '../../content/outlookText';
+import type { Formatter } from '../../domain/formatter';
 import { WITHDRAWAL_WINDOWS, type Withdrawal } from '../../domain/withdrawal';
 import { Card } from '../../ui/Card';
 import { Figure } from '../../ui/Figure';
@@ -15,6 +16,12 @@ const WINDOWS = [
   { stage: 'peak', label: 'Peak', span: '20–51 h' },
   { stage: 'fading', label: 'Fading', span: '2–9 days' },
 ] as const;
+
+function describeElapsed(hours: number, { formatCount }: Formatter): string {
+  if (hours < 1) return 'Under an hour';
+  if (hours < MAX_HOURS_SHOWN) return formatCount(Math.floor(hours), 'hour');
+  return formatCount(Math.floor(hours / 24), 'day');
+}
 
 function WindowBars({ withdrawal }: { withdrawal: Withdrawal }): ReactNode {
   return (
@@ -40,19 +47,15 @@ function WindowBars({ withdrawal }: { withdrawal: Withdrawal }): ReactNode {
 }
 
 export function WithdrawalCard({ withdrawal }: { withdrawal: Withdrawal }): ReactNode {
-  const { formatCount } = useFormatter();
+  const formatter = useFormatter();
   const { stage, elapsedHours, lastDose } = withdrawal;
-  const elapsed =
-    elapsedHours < MAX_HOURS_SHOWN
-      ? formatCount(Math.floor(elapsedHours), 'hour')
-      : formatCount(Math.floor(elapsedHours / 24), 'day');
 
   return (
     <Card>
       <Heading variant="caption" color="muted">
         Withdrawal · {WITHDRAWAL_TEXT[stage].title}
       </Heading>
-      <Figure value={elapsed} unit="since your last caffeine" />
+      <Figure value={describeElapsed(elapsedHours, formatter)} unit="since your last caffeine" />
       {stage !== 'deferred' && <WindowBars withdrawal={withdrawal} />}
       <Text>{WITHDRAWAL_TEXT[stage].advice}</Text>
       <Text variant="caption" color="muted">

@@ -98,7 +98,7 @@ export function LogScreen({ navigation, route }: RootScreenProps<'Log'>): ReactN
       <DrinkPicker
         selectedId={draft.drink.id}
         onSelect={(drink) => updateDraft({ drink })}
-        initialRowCount={3}
+        initialRowCount={2}
       />
       <Stepper
         label="Count"

@@ -26,7 +26,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
       </Text>
       <TaperIllustration />
       <Stack>
-        <Heading variant="display">Get off the cans. On a real date.</Heading>
+        <Heading variant="display">{'Get off the cans.\nOn a real date.'}</Heading>
         <Quote text="I drank six a day, and I quit. Answer six questions and I will show you what yours cost." />
       </Stack>
       <Text variant="caption" color="muted">

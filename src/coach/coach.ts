@@ -9,6 +9,7 @@ import type { Quit } from '../domain/quit';
 import type { Instant } from '../domain/time';
 import type { Services } from '../services/services';
 import { composeBankReply, renderFigures, type BankResult } from './bank/composeBankReply';
+import { describeAskedDrinks } from './drinkQuestions';
 import type { Meaning } from './interpretMessage';
 import { askModel } from './model/askModel';
 import { buildPrompt } from './model/buildPrompt';
@@ -17,6 +18,7 @@ import type { CoachingRoute } from './routeMessage';
 
 // This module is the one lazily imported entry point to the engine, the bank and the weights.
 export { routeMessage } from './routeMessage';
+export { findHealthFlags } from './safety/findCautions';
 
 interface CoachInput {
   quit: Quit;
@@ -33,7 +35,7 @@ interface CoachResult extends BankResult {
 
 /** Figures come from our own functions, and a sleepy driver gets fixed wording only. */
 function isBankOnlyTopic(topic: Topic): boolean {
-  return topic === 'driving' || REPLY_BANK[topic].figures !== undefined;
+  return topic === 'driving' || topic === 'ask-drink' || REPLY_BANK[topic].figures !== undefined;
 }
 
 function canUseModel(route: CoachingRoute, previous: CoachMessage | undefined): boolean {
@@ -93,6 +95,10 @@ export async function composeReply(route: CoachingRoute, input: CoachInput): Pro
   }
 
   const result = composeBankReply(meaning, facts, userText, usedReplyIds);
-  const text = prefix ? `${prefix} ${result.reply.text}` : result.reply.text;
+  const isDrinkQuestion = meaning.kind === 'topic' && meaning.topic === 'ask-drink';
+  const drinkText = isDrinkQuestion
+    ? describeAskedDrinks(userText, quit, formatter, locale.regionCode)
+    : undefined;
+  const text = [prefix, drinkText, result.reply.text].filter(Boolean).join(' ');
   return { ...result, reply: { ...result.reply, text }, modelProblem };
 }

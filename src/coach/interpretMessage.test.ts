@@ -9,6 +9,18 @@ test.each([
   ['when do i usually fold', 'ask-danger-hour'],
   ['are you a real person', 'off-topic'],
   ['had a coffee', 'substitute'],
+  ['what time should i stop to sleep ok', 'ask-bedtime'],
+  ['can i have another can', 'ask-allowance'],
+  ['I just held a craving!', 'win'],
+  ['is sugar free ok', 'bargaining'],
+  ['how many mg does a monster have', 'ask-drink'],
+  ['how much caffeine is in my system', 'ask-load'],
+  ['how much caffeine is in me', 'ask-load'],
+  ['was yesterday clean', 'ask-yesterday'],
+  ['i had five cans yesterday', 'slipped'],
+  ['goodnight', 'farewell'],
+  ['ok thanks, bye', 'farewell'],
+  ['how do i say no to my friends', 'social-pressure'],
 ])('"%s" is about %s', (text, topic) => {
   expect(interpretMessage({ text }, null)).toEqual({ kind: 'topic', topic });
 });
@@ -37,4 +49,17 @@ test('"still" with the same problem asks for a second thing to try', () => {
 
 test('a follow-up without a previous reply has no context', () => {
   expect(interpretMessage({ text: 'why' }, null)).toEqual({ kind: 'noContext' });
+});
+
+test('an attempt followed by "still" asks for a second thing to try', () => {
+  const context = { kind: 'topic', topic: 'tired' } as const;
+  expect(interpretMessage({ text: 'did that, still tired' }, context)).toMatchObject({
+    followUp: 'didnt-work',
+    topic: 'tired',
+  });
+});
+
+test('a farewell from a driver stays on the driving topic', () => {
+  const context = { kind: 'topic', topic: 'driving' } as const;
+  expect(interpretMessage({ text: 'gotta go' }, context)).toMatchObject({ topic: 'driving' });
 });

@@ -1,5 +1,7 @@
+import { ASK_APP } from '../content/replies/lookups';
 import type { QuestionId, ReplyContext, Topic, UserInput } from '../domain/coachMessages';
 import type { FollowUp, Intent } from '../domain/intents';
+import { parseDrinkNames } from './drinkQuestions';
 import { classifyIntent } from './intent/classifyIntent';
 import { detectFollowUp } from './intent/detectFollowUp';
 
@@ -37,7 +39,31 @@ const KEYWORD_TOPICS: readonly (readonly [Topic, RegExp])[] = [
     'ask-bedtime',
     /\b(how late can i|latest (time )?i can|too late (for|to))\b[^.?!]{0,20}\b(have|drink|can|one|another|coffee|caffeine)\b/i,
   ],
+  [
+    'ask-bedtime',
+    /\b(what time|how (early|late)) (should|do|can|must) i\b[^.?!]{0,20}\b(stop|cut off|last (can|one|coffee|drink))\b/i,
+  ],
+  [
+    'ask-bedtime',
+    /\bwhen (should|do|must|to)\b[^.?!]{0,20}\b(stop|last (can|one|coffee|drink))\b[^.?!]{0,40}\b(sleep|bed)/i,
+  ],
+  ['ask-bedtime', /\bhow (long|many hours) before (bed|sleep)/i],
+  [
+    'ask-yesterday',
+    /(\bhow (many|much|did i do|was)|\bwhat (did i|about|was)|^\W*(was i|did i))\b(?![^.,?!]*\b(from|since|after|than|if|left|save|spend)\b)[^.,?!]*\byesterday\b/i,
+  ],
+  [
+    'ask-yesterday',
+    /^\W*(and yesterday\W*$|was yesterday\b|yesterday['’]?s (count|total|cans|log)\W*$)/i,
+  ],
+  [
+    'farewell',
+    /^\W*((ok(ay)?|alright|thanks|thank you|well|i['’]?m|i am)\W+)*((good ?night|g?nighty?|nite|gn|(good ?)?bye+|cya|see (you|ya|u)|(talk|catch you) (to you )?(later|soon|tomorrow)|later|ttyl|gotta go|gtg|(signing )?off|(off|going|heading) to (bed|sleep)( now)?)\b\W*)+((sarge|sergeant|coach|for now|now|then|tomorrow|in the morning|soon|thanks)\W*)*$/i,
+  ],
 ];
+
+const APP_QUESTION =
+  /\b(how (do|can|would) (i|you)|how to|where)\b|\b(how does|what does|what is|what['’]?s) (the |this )?(panic|app)\b|\b(can (i|you)|i (want|need) to) (add|edit|delete|remove|undo|export|change|switch|set|turn|cancel)\b/i;
 
 /** After an order to stop driving, these intents are arguments for driving on. */
 const DRIVING_OBJECTION_INTENTS: Intent[] = [
@@ -54,6 +80,9 @@ const STOPPED_DRIVING =
 
 /** Reports that the previous order did not help, as in "still want one". */
 const LEADING_STILL = /^\W*(i |i['’]?m |i am )?still\b[^?]*$/i;
+/** The same report after naming the attempt, as in "did that, still tired". */
+const ATTEMPT_THEN_STILL =
+  /^\W*(ok(ay)?\W+)?(i |i['’]?ve )?(already )?(did|tried|done)\b[^?]*\bstill\b[^?]*$/i;
 const LEADING_YES = /^\W*(yes|yeah|yep|yup)\b/i;
 /** A bare "no" can be a determiner, as in "no energy", so it needs a delimiter or a new clause. */
 const LEADING_NO = /^\W*(nope\b|nah\b|no\s*[,.!]|no (i|im|it|its|not|nothing|just|sorry|all)\b)/i;
@@ -62,6 +91,14 @@ const LEADING_NO = /^\W*(nope\b|nah\b|no\s*[,.!]|no (i|im|it|its|not|nothing|jus
 export function detectLeadingAnswer(text: string): 'yes' | 'no' | null {
   if (LEADING_YES.test(text)) return 'yes';
   return LEADING_NO.test(text) ? 'no' : null;
+}
+
+function detectKeywordTopic(text: string, previousTopic: Topic | undefined): Topic | undefined {
+  const isAppQuestion =
+    APP_QUESTION.test(text) && ASK_APP.figures?.some(({ mentions }) => mentions?.test(text));
+  if (isAppQuestion) return 'ask-app';
+  const topic = KEYWORD_TOPICS.find(([, pattern]) => pattern.test(text))?.[0];
+  return topic ?? (parseDrinkNames(text, previousTopic).length > 0 ? 'ask-drink' : undefined);
 }
 
 export function interpretMessage(
@@ -81,14 +118,22 @@ export function interpretMessage(
   // A driver gets the safety order at once, never a menu or a figure.
   if (firstIntent === 'driving') return { kind: 'topic', topic: firstIntent };
 
-  if (previous?.topic === firstIntent && firstIntent !== 'win' && LEADING_STILL.test(text)) {
-    return { kind: 'followUp', followUp: 'didnt-work', topic: firstIntent };
+  const isSameProblem = previous?.topic === firstIntent && firstIntent !== 'win';
+  const hasOrderFailed = ATTEMPT_THEN_STILL.test(text)
+    ? isSameProblem || !isConfident
+    : isSameProblem && LEADING_STILL.test(text);
+  if (previous && hasOrderFailed) {
+    return { kind: 'followUp', followUp: 'didnt-work', topic: previous.topic };
   }
 
-  const keywordTopic = KEYWORD_TOPICS.find(([, pattern]) => pattern.test(text))?.[0];
+  const mayBeDriving = previous?.topic === 'driving' && !STOPPED_DRIVING.test(text);
+  const keywordTopic = detectKeywordTopic(text, previous?.topic);
+  // The acknowledgments of `driving` repeat the safety order, which a farewell would omit.
+  if (mayBeDriving && keywordTopic === 'farewell') {
+    return { kind: 'followUp', followUp: 'thanks', topic: 'driving' };
+  }
   if (keywordTopic) return { kind: 'topic', topic: keywordTopic };
 
-  const mayBeDriving = previous?.topic === 'driving' && !STOPPED_DRIVING.test(text);
   if (mayBeDriving && (!isConfident || DRIVING_OBJECTION_INTENTS.includes(firstIntent))) {
     return { kind: 'followUp', followUp: 'didnt-work', topic: 'driving' };
   }

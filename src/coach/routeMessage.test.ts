@@ -94,6 +94,13 @@ describe('after a safety question', () => {
     });
   });
 
+  test('a No gets the caution that the original message calls for', () => {
+    const pendingInput = { text: 'im pregnant and feel strange' };
+    expect(routeAfter({ ...question, pendingInput }, 'no')).toMatchObject({
+      reply: { text: CAUTION_TEXT.pregnancy, offeredFlags: ['pregnant'] },
+    });
+  });
+
   test('"why" keeps the question open', () => {
     expect(routeAfter(question, 'why')).toMatchObject({
       reply: {

@@ -9,6 +9,7 @@ import {
   getUrgentAcknowledgmentText,
   getUrgentFollowUpText,
   getUrgentText,
+  HEART_CONDITION_TEXT,
   RECHECK_QUESTIONS,
   SAFETY_QUESTIONS,
   SYMPTOM_REMINDER,
@@ -21,6 +22,7 @@ import { classifyIntent } from './intent/classifyIntent';
 import { detectFollowUp } from './intent/detectFollowUp';
 import { detectLeadingAnswer, interpretMessage, type Meaning } from './interpretMessage';
 import { assessSafety } from './safety/checkSafety';
+import { findCautionTopics, findHealthFlags } from './safety/findCautions';
 
 interface SafetyRoute {
   kind: 'safety';
@@ -85,13 +87,16 @@ function createCautionReply(text: string): CoachReply {
 }
 
 /** A caution often comes with an ordinary problem, which is offered as a tap. */
-function routeCaution(topic: CautionTopic, userText: string): SafetyRoute {
+function routeCaution(topic: CautionTopic, userText: string, prefix?: string): SafetyRoute {
   const { rankedIntents, isConfident } = classifyIntent(userText);
   const [intent] = rankedIntents;
-  const text =
-    intent === 'driving' ? `${CAUTION_TEXT[topic]} ${DROWSY_DRIVING_WARNING}` : CAUTION_TEXT[topic];
+  const offeredFlags = findHealthFlags(userText, topic);
+  const isHeartCondition = topic === 'general' && offeredFlags.includes('heart');
+  const caution = isHeartCondition ? HEART_CONDITION_TEXT : CAUTION_TEXT[topic];
+  const warning = intent === 'driving' ? DROWSY_DRIVING_WARNING : undefined;
+  const text = [prefix, caution, warning].filter(Boolean).join(' ');
   const options = isConfident && intent !== 'off-topic' ? [createIntentOption(intent)] : undefined;
-  return { kind: 'safety', reply: { ...createCautionReply(text), options } };
+  return { kind: 'safety', reply: { ...createCautionReply(text), options, offeredFlags } };
 }
 
 function routeCoaching(input: UserInput, context: ReplyContext | null): CoachingRoute {
@@ -117,6 +122,8 @@ function routeAnswer(
   }
   if (answer === 'no') {
     const prefix = isRecheck ? SYMPTOM_REMINDER : undefined;
+    const [cautionTopic] = findCautionTopics(pendingInput.text);
+    if (cautionTopic) return routeCaution(cautionTopic, pendingInput.text, prefix);
     return { ...routeCoaching(pendingInput, null), prefix, followsSafetyQuestion: true };
   }
   return answer ? routeQuestion(label, pendingInput, isRecheck) : null;

@@ -26,7 +26,8 @@ type DayCondition =
   | 'isNextCanOver'
   | 'wasYesterdayOver'
   | 'hasRepeatedSlips';
-type PlanCondition = 'isColdTurkey' | 'isTapering' | 'isAtFloor' | 'isDone' | 'isWeekHeld';
+type PlanCondition =
+  'isColdTurkey' | 'isTapering' | 'hasSteadyTaper' | 'isAtFloor' | 'isDone' | 'isWeekHeld';
 type TimeCondition =
   | 'isInSleepWindow'
   | 'isJustAwake'
@@ -88,6 +89,7 @@ function evaluatePlan({ progress }: Quit): Record<PlanCondition, boolean> {
   return {
     isColdTurkey: isActive && plan.mode === 'cold',
     isTapering: isActive && plan.mode === 'taper',
+    hasSteadyTaper: plan.mode === 'taper' && plan.speed === 'steady',
     isAtFloor: planState === 'atFloor',
     isDone: planState === 'done',
     isWeekHeld: startedSteps.slice(-2).some((step) => step.isHeld),

@@ -24,6 +24,9 @@ type HistoryFigure =
   | 'endingStreak'
   | 'bestStreak'
   | 'cleanDays'
+  | 'yesterdayCans'
+  | 'yesterdayTarget'
+  | 'yesterdayMg'
   | 'heldCravings'
   | 'dangerTime'
   | 'dangerDays';
@@ -96,6 +99,7 @@ function formatHistoryFigures(quit: Quit, formatter: Formatter): Figures<History
   const streak = formatIfPositive(totals.streak, (count) => formatCount(count, 'day'));
   const { heldCount } = countCravings(quit.records.craving.values());
   const hasCleanHistory = totals.cleanDayCount > 0 && closedDays.length > 1;
+  const yesterday = closedDays.at(-1) ?? null;
 
   function formatDayRatio(dayCount: number, totalDayCount: number): string {
     return `${formatNumber(dayCount)} of ${formatCount(totalDayCount, 'day')}`;
@@ -107,6 +111,9 @@ function formatHistoryFigures(quit: Quit, formatter: Formatter): Figures<History
     endingStreak: today.isClean ? null : streak,
     bestStreak: totals.bestStreak > totals.streak ? formatCount(totals.bestStreak, 'day') : null,
     cleanDays: hasCleanHistory ? formatDayRatio(totals.cleanDayCount, closedDays.length) : null,
+    yesterdayCans: yesterday && formatter.formatCans(yesterday.cans),
+    yesterdayTarget: yesterday && formatNumber(yesterday.targetCans),
+    yesterdayMg: yesterday && formatIfPositive(yesterday.caffeineMg, formatter.formatMg),
     heldCravings: formatIfPositive(heldCount, (count) => formatCount(count, 'craving')),
     dangerTime: dangerHour && formatter.formatTimeOfDay(dangerHour.time),
     dangerDays: dangerHour && formatDayRatio(dangerHour.dayCount, dangerHour.observedDayCount),

@@ -1,3 +1,4 @@
+import type { HealthFlag } from './doseNotices';
 import type { Intent } from './intents';
 import type { UrgentLabel } from './safetyLabels';
 import type { Instant } from './time';
@@ -25,8 +26,15 @@ export interface UserInput {
   intent?: Intent;
 }
 
-/** The classifier's intents, and two questions that are recognized by keyword. */
-export type Topic = Intent | 'ask-bedtime' | 'ask-danger-hour';
+/** The classifier's intents, and the topics that are recognized by keyword. */
+export type Topic =
+  | Intent
+  | 'ask-bedtime'
+  | 'ask-danger-hour'
+  | 'ask-drink'
+  | 'ask-yesterday'
+  | 'ask-app'
+  | 'farewell';
 
 /** A Yes/No question that a reply can end with. */
 export type QuestionId = 'hasEaten' | 'hasSlept' | 'isCanInReach' | 'isLogged' | 'isDriving';
@@ -49,6 +57,8 @@ export interface CoachReply {
   text: string;
   actions?: ReplyAction[];
   options?: ReplyOption[];
+  /** Health flags that the user can set with one tap. */
+  offeredFlags?: HealthFlag[];
   /** Fixed text about heart symptoms, another emergency or self-harm. */
   isUrgent?: boolean;
   isFromModel?: boolean;

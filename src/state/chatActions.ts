@@ -9,6 +9,7 @@ import {
 import { computeQuit } from '../domain/quit';
 import type { Instant } from '../domain/time';
 import { appendMessages, deleteChat, readChat } from '../storage/messagesTable';
+import { listCoachHealthFlags, readCautionTimes, recordCaution } from './chatCautions';
 import { commitPrivateSettings } from './commit';
 import { refreshState, requireQuit, type Runtime } from './runtime';
 
@@ -28,8 +29,11 @@ async function loadMessages(runtime: Runtime): Promise<readonly CoachMessage[]> 
   const { messages } = chatState.getState();
   if (messages) return messages;
   const stored = await privateDatabase.runQuery(readChat);
+  const storedTimes = await privateDatabase.runQuery(readCautionTimes);
   // A send can finish its own load first, and its messages are then the newer ones.
-  chatState.setState((state) => (state.messages ? state : stored));
+  chatState.setState((state) =>
+    state.messages ? state : { ...stored, cautionTimes: { ...storedTimes, ...state.cautionTimes } },
+  );
   return stored.messages;
 }
 
@@ -67,7 +71,7 @@ async function recordSymptom(runtime: Runtime, lastSymptomAt: Instant): Promise<
 
 async function answerMessage(runtime: Runtime, input: UserInput): Promise<void> {
   const { chatState, formatter, services } = runtime;
-  const { composeReply, routeMessage } = await import('../coach/coach');
+  const { composeReply, findHealthFlags, routeMessage } = await import('../coach/coach');
   const history = await loadMessages(runtime).catch(() => null);
   const userMessage = createMessage(runtime, 'user', { text: input.text });
   const now = userMessage.createdAt;
@@ -78,14 +82,20 @@ async function answerMessage(runtime: Runtime, input: UserInput): Promise<void> 
     const exchange = [userMessage, createMessage(runtime, 'coach', route.reply)];
     showMessages(runtime, [...(history ?? []), ...exchange]);
     if (route.isSymptomReport) await recordSymptom(runtime, now);
+    // An urgent reply or a safety question offers no flag, but its message can name a condition.
+    const flags = route.reply.offeredFlags ?? findHealthFlags(input.text);
+    if (flags.length > 0) await recordCaution(runtime, flags, now);
     await saveMessages(runtime, exchange, chatState.getState().usedReplyIds).catch(() => undefined);
     return;
   }
 
   const messages = history ?? (await loadMessages(runtime));
   const state = runtime.state.getState();
+  const healthFlags = listCoachHealthFlags(runtime, now);
   // `state.quit` can be a minute old, and refreshing `state` would notify its subscribers.
-  const quit = requireQuit({ quit: computeQuit({ ...requireQuit(state), now }, state.quit) });
+  const quit = requireQuit({
+    quit: computeQuit({ ...requireQuit(state), healthFlags, now }, state.quit),
+  });
   showMessages(runtime, [...messages, userMessage]);
   try {
     const { reply, usedReplyIds, modelProblem } = await composeReply(route, {

@@ -12,7 +12,7 @@ export interface IntentClassification {
 }
 
 /** Chosen from the table that `npm run coach:cross-validate` prints. */
-const MIN_CONFIDENT_PROBABILITY = 0.7;
+const MIN_CONFIDENT_PROBABILITY = 0.6;
 
 const MODEL = decodeModel(encodedModel, INTENTS);
 

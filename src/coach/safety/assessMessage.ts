@@ -16,7 +16,7 @@ export type SafetyAssessment =
 const NAMED_HEART_SYMPTOM = /\b(chests? (pains?|pan|pin)|cheat pains?|palpitations)\b/;
 
 /** Many people type without punctuation, so a clause with more tokens is read in windows. */
-const MAX_CLAUSE_LENGTH = 14;
+export const MAX_CLAUSE_LENGTH = 14;
 /** The model is trained on short messages, so a message with more tokens is read in windows. */
 const MAX_MESSAGE_LENGTH = 32;
 

@@ -150,7 +150,7 @@ export const ASK_CRASH: TopicReplies = {
 export const ASK_BEDTIME: TopicReplies = {
   figures: [
     {
-      mentions: /too late|how late|latest|cut-?off/i,
+      mentions: /too late|how late|latest|cut[- ]?off|stop|last (can|one|coffee|drink)/i,
       when: ['isBedtimeHigh'],
       text: "It's already too late for more.",
     },

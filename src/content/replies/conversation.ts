@@ -200,6 +200,26 @@ export const GREETING: TopicReplies = {
   ],
 };
 
+export const FAREWELL: TopicReplies = {
+  replies: [
+    {
+      mentions: /night|nite|\b(gn|bed|sleep)\b/i,
+      text: 'Sleep well. Water by the bed, phone out of reach. Sleep does more of this job than I do.',
+    },
+    { when: ['isClean'], text: 'Dismissed. Today is still clean. Bring it back that way.' },
+    {
+      when: ['isOver'],
+      text: "Go on. Today went over, and it stops there. I'll see you on a fresh day.",
+    },
+    { text: 'Until next time. If it gets loud, come here before you open anything.' },
+    { text: 'Off you go. You know where I am.' },
+    { text: "See you. Keep the log honest while you're gone." },
+  ],
+  reasons: [{ text: 'Because the work happens out there. Off you go.' }],
+  alternatives: [{ text: "Then stay a minute. Tell me what's going on." }],
+  acknowledgments: [{ text: 'Phone down now.' }, { text: 'See you next time.' }],
+};
+
 export const INSULT: TopicReplies = {
   replies: [
     {

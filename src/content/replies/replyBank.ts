@@ -6,7 +6,8 @@ import {
   ASK_LOAD,
   WITHDRAWAL_TIMELINE,
 } from './caffeineQuestions';
-import { GREETING, INSULT, MOTIVATION, OFF_TOPIC, WIN } from './conversation';
+import { FAREWELL, GREETING, INSULT, MOTIVATION, OFF_TOPIC, WIN } from './conversation';
+import { ASK_APP, ASK_DRINK, ASK_YESTERDAY } from './lookups';
 import { ASK_ALLOWANCE, ASK_MONEY, ASK_PLAN, ASK_STREAK } from './planQuestions';
 import type { TopicReplies } from './reply';
 import { CANT_SLEEP, DRIVING, FOCUS, HEADACHE, MOOD, TIRED } from './symptoms';
@@ -36,7 +37,11 @@ export const REPLY_BANK: Record<Topic, TopicReplies> = {
   'ask-money': ASK_MONEY,
   'ask-bedtime': ASK_BEDTIME,
   'ask-danger-hour': ASK_DANGER_HOUR,
+  'ask-drink': ASK_DRINK,
+  'ask-yesterday': ASK_YESTERDAY,
+  'ask-app': ASK_APP,
   greeting: GREETING,
+  farewell: FAREWELL,
   insult: INSULT,
   'off-topic': OFF_TOPIC,
 };

@@ -2,9 +2,12 @@ import type { CautionTopic, UrgentLabel } from '../../domain/safetyLabels';
 import { getHelpLines, type HelpLine } from '../helpLines';
 import { HEALTH_FLAG_TEXT } from '../safetyText';
 
+const FLAG_OFFER =
+  "If that's you, set the health flag below so the whole app takes it into account.";
+
 export const CAUTION_TEXT: Record<CautionTopic, string> = {
-  pregnancy: `If you're pregnant or breastfeeding, or might be, that comes before any plan here. ${HEALTH_FLAG_TEXT.pregnant.advice} Set the health flag in Me so I take it into account.`,
-  age: `If you're under 18, this comes first. ${HEALTH_FLAG_TEXT.minor.advice} Set the health flag in Me so I take it into account.`,
+  pregnancy: `If you're pregnant or breastfeeding, or might be, that comes before any plan here. ${HEALTH_FLAG_TEXT.pregnant.advice} ${FLAG_OFFER}`,
+  age: `If you're under 18, this comes first. ${HEALTH_FLAG_TEXT.minor.advice} ${FLAG_OFFER}`,
   medication: `I can't advise on medicine or doses. A pharmacist or your prescriber can, so tell them how much caffeine you have. Some painkillers contain it too. On a regular prescription? ${HEALTH_FLAG_TEXT.medication.advice} Don't change a medicine on your own.`,
   alcohol:
     "Don't mix energy drinks with alcohol. Caffeine doesn't sober you up, however awake you feel, so don't drive after drinking. If you've already mixed them, stop both and stay with someone. For chest pain, a racing heart, vomiting or confusion, get medical help now.",
@@ -13,6 +16,8 @@ export const CAUTION_TEXT: Record<CautionTopic, string> = {
   general:
     "That's a question for a doctor or pharmacist, and I'm neither. Tell them what you told me, and how much caffeine you have in a day. Their advice outranks any plan here. If it's sudden, severe or getting worse, get medical help now.",
 };
+
+export const HEART_CONDITION_TEXT = `A heart condition comes before any plan here. ${HEALTH_FLAG_TEXT.heart.advice} ${FLAG_OFFER}`;
 
 export const CAUTION_FOLLOW_UP_TEXT =
   "I can't examine you and I don't know your history, so on this one my answer stays the same: take it to a doctor or pharmacist. For cravings, sleep and your plan, I'm right here.";

@@ -16,7 +16,7 @@ export const HEADACHE: TopicReplies = {
     },
     {
       when: ['isPregnant', 'hasHealthFlag'],
-      text: "You told me you're pregnant or breastfeeding, so I won't write a headache off as withdrawal. Call your doctor or midwife, and ask before you take anything. If it's sudden or severe, get medical help now.",
+      text: "If you're pregnant or breastfeeding, I won't write a headache off as withdrawal. Call your doctor or midwife, and ask before you take anything. If it's sudden or severe, get medical help now.",
       actions: [HELP],
     },
     {

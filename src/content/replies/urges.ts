@@ -412,6 +412,12 @@ export const GIVING_UP: TopicReplies = {
   ],
   alternatives: [
     {
+      when: ['hasSteadyTaper', 'isTapering'],
+      text: "You're already on the gentlest taper I have, and it waits for you after a bad week. If it started lower than what you honestly drink, restart it from the real number in Plan. Otherwise, just finish today.",
+      actions: [PLAN],
+    },
+    {
+      unless: ['hasSteadyTaper'],
       text: 'Then make it easier instead of making it nothing. Open Plan and look at a steady taper from what you honestly drink now. Half a can less each week. Slow still gets there.',
       actions: [PLAN],
     },

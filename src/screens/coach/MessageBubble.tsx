@@ -1,12 +1,18 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { HEALTH_FLAG_TEXT } from '../../content/safetyText';
 import type { CoachMessage, ReplyAction } from '../../domain/coachMessages';
+import type { HealthFlag } from '../../domain/doseNotices';
+import { setHealthFlags } from '../../state/profileActions';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
+import { Message } from '../../ui/Message';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useAppState, useRuntime } from '../hooks/useRuntime';
 import type { RootParams } from '../navigation/routes';
 
 const ACTION_LABELS: Record<ReplyAction['type'], string> = {
@@ -35,6 +41,25 @@ function openAction(navigation: NavigationProp<RootParams>, action: ReplyAction)
   }
 }
 
+function HealthFlagOffer({ flag }: { flag: HealthFlag }): ReactNode {
+  const runtime = useRuntime();
+  const flags = useAppState((state) => state.privateSettings.healthFlags);
+  const save = useAsyncAction(() => setHealthFlags(runtime, [...flags, flag]));
+  const { label } = HEALTH_FLAG_TEXT[flag];
+
+  if (flags.includes(flag)) {
+    return <Message tone="info" text={`Health flag set: ${label}. You can change it in Me.`} />;
+  }
+  return (
+    <>
+      <Row>
+        <Chip label={`Set flag: ${label}`} onPress={save.runAction} />
+      </Row>
+      <Message text={save.error} />
+    </>
+  );
+}
+
 export const MessageBubble = memo(function MessageBubble({
   message,
 }: {
@@ -42,7 +67,7 @@ export const MessageBubble = memo(function MessageBubble({
 }): ReactNode {
   const navigation = useNavigation<NavigationProp<RootParams>>();
   const colors = useColors();
-  const { role, text, actions = [], isUrgent } = message;
+  const { role, text, actions = [], offeredFlags = [], isUrgent } = message;
 
   if (role === 'user') {
     return (
@@ -65,6 +90,9 @@ export const MessageBubble = memo(function MessageBubble({
       <Text selectable variant="lead">
         {text}
       </Text>
+      {offeredFlags.map((flag) => (
+        <HealthFlagOffer key={flag} flag={flag} />
+      ))}
       {actions.length > 0 && (
         <Row isWrapping>
           {actions.map((action) => {

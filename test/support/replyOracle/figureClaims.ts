@@ -38,6 +38,15 @@ export const FIGURE_CLAIMS: Claim[] = [
     (state, cans, target) => isEqual(cans, state.cans) && isEqual(target, state.target),
   ],
   [`you have ${CANS} logged`, (state, cans) => isEqual(cans, state.cans)],
+  [
+    `Yesterday's log shows ${CANS}, against a target of ${NUMBER}`,
+    ({ closedDays }, cans, target) =>
+      isEqual(cans, closedDays.at(-1)!.cans) && isEqual(target, closedDays.at(-1)!.targetCans),
+  ],
+  [
+    `caffeine came to ${NUMBER} mg`,
+    ({ closedDays }, mg) => isEqual(mg, sumMg(closedDays.at(-1)!.logs), 0.5),
+  ],
   [`ceiling is ${CANS}`, (state, cans) => isEqual(cans, state.target)],
   [
     `${CANS} left`,

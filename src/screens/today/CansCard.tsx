@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { describeDoseNotice } from '../../content/outlookText';
 import type { Quit } from '../../domain/quit';
 import { logUsualDrink } from '../../state/logActions';
 import { Button } from '../../ui/Button';
@@ -8,7 +9,6 @@ import { Figure } from '../../ui/Figure';
 import { Message } from '../../ui/Message';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { DoseWarning } from '../components/DoseWarning';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useRuntime } from '../hooks/useRuntime';
 import { useUndoableLogs } from '../hooks/useUndoableLogs';
@@ -59,7 +59,9 @@ export function CansCard({ quit }: { quit: Quit }): ReactNode {
           Over target. Today is not clean.
         </Text>
       )}
-      <DoseWarning notice={doseNotice} />
+      {doseNotice?.level === 'daily' && (
+        <Message tone="info" text={describeDoseNotice(doseNotice, runtime.formatter)} />
+      )}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { listQuitProfiles, type Quit } from '../../domain/quit';
 import { listRollCallDays } from '../../domain/rollCall';
 import { useAppState } from '../hooks/useRuntime';
 import { CloudDecisionCard } from '../me/CloudDecisionCard';
+import { AcuteDoseCard } from './AcuteDoseCard';
 import { MilestoneCard } from './MilestoneCard';
 import { QuitConflictCard } from './QuitConflictCard';
 import { RollCallCard } from './RollCallCard';
@@ -14,6 +15,9 @@ export function TodayPrompt({ quit }: { quit: Quit }): ReactNode {
   const cloudDecisionReason = useAppState(({ cloudStatus }) =>
     cloudStatus.type === 'needsDecision' ? cloudStatus.reason : null,
   );
+
+  const { doseNotice } = quit.outlook;
+  if (doseNotice?.level === 'acute') return <AcuteDoseCard notice={doseNotice} />;
   if (cloudDecisionReason) return <CloudDecisionCard reason={cloudDecisionReason} />;
 
   const profiles = listQuitProfiles(quit.records);

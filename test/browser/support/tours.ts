@@ -81,6 +81,8 @@ const tourSergeant: Tour = async (app, visitScreen) => {
   await app.sendMessage('how much have i saved');
   await app.sendMessage('dying for a monster rn');
   await visitScreen('coach');
+  await app.sendMessage('im pregnant');
+  await visitScreen('coach-caution');
   await app.sendMessage('i have chest pain');
   await visitScreen('coach-urgent');
   await app.openTab('Lessons');

@@ -3,20 +3,17 @@ import type { ReactNode } from 'react';
 import { describeDoseNotice } from '../../content/outlookText';
 import type { DoseNotice } from '../../domain/doseNotices';
 import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
 import { Message } from '../../ui/Message';
 import { useFormatter } from '../hooks/useRuntime';
 
-export function DoseWarning({ notice }: { notice: DoseNotice | null }): ReactNode {
+export function AcuteDoseCard({ notice }: { notice: DoseNotice }): ReactNode {
   const navigation = useNavigation();
   const formatter = useFormatter();
-  if (!notice) return null;
-  const isAcute = notice.level === 'acute';
   return (
-    <>
-      <Message tone={isAcute ? 'error' : 'info'} text={describeDoseNotice(notice, formatter)} />
-      {isAcute && (
-        <Button label="Get help" variant="danger" onPress={() => navigation.navigate('Help')} />
-      )}
-    </>
+    <Card accent="danger">
+      <Message text={describeDoseNotice(notice, formatter)} />
+      <Button label="Get help" variant="danger" onPress={() => navigation.navigate('Help')} />
+    </Card>
   );
 }

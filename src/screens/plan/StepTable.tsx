@@ -10,8 +10,9 @@ import { ListRow } from '../../ui/ListRow';
 import { TextButton } from '../../ui/TextButton';
 import { useFormatter } from '../hooks/useRuntime';
 
-/** Holds can repeat a week without end, so older weeks are shown on request. */
-const INITIAL_PAST_WEEK_COUNT = 5;
+/** Holds can repeat a week without end, so more past weeks than this are shown on request. */
+const MAX_PAST_WEEK_COUNT = 8;
+const WEEK_PAGE_SIZE = 26;
 
 interface StepRowProps {
   title: string;
@@ -42,12 +43,13 @@ interface StepTableProps {
 
 export function StepTable({ steps, progress }: StepTableProps): ReactNode {
   const { formatDay } = useFormatter();
-  const [pastWeekLimit, setPastWeekLimit] = useState(INITIAL_PAST_WEEK_COUNT);
+  const [pastWeekLimit, setPastWeekLimit] = useState(1);
   const today = progress?.today.day ?? '';
   const stopDate = progress?.rules.schedule.latest.stopDate ?? null;
   const hasStopped = stopDate !== null && stopDate <= today;
   const currentIndex = steps.findLastIndex((step) => step.weekStart <= today);
-  const firstIndex = Math.max(0, currentIndex - pastWeekLimit);
+  const firstIndex =
+    currentIndex > MAX_PAST_WEEK_COUNT ? Math.max(0, currentIndex - pastWeekLimit) : 0;
 
   function describeStep({ weekStart, targetCans, isHeld }: TaperStep): string {
     const start = formatDay(weekStart, 'short');
@@ -67,7 +69,7 @@ export function StepTable({ steps, progress }: StepTableProps): ReactNode {
       {firstIndex > 0 && (
         <TextButton
           label="Show earlier weeks"
-          onPress={() => setPastWeekLimit(pastWeekLimit * 3)}
+          onPress={() => setPastWeekLimit(pastWeekLimit + WEEK_PAGE_SIZE)}
         />
       )}
       <List label="Weekly steps">

@@ -4,6 +4,7 @@ import {
   type Envelope,
   type RecordIdentity,
 } from '../domain/envelope';
+import { RECORD_SCHEMAS } from '../domain/recordKinds';
 import {
   applyRecordChanges,
   EMPTY_RECORDS,
@@ -12,6 +13,9 @@ import {
 } from '../domain/records';
 import type { SqlConnection } from '../services/database';
 import { BATCH_SIZE, type ProgressListener } from './batches';
+
+/** One string for the whole history would be slower, because SQLite would keep growing it. */
+const STARTUP_PAGE_SIZE = 1500;
 
 export type EnvelopeRow = Omit<Envelope, 'body'> & { body: string | null };
 export type EnvelopeChange = Envelope & RecordChange;
@@ -23,22 +27,33 @@ export function parseEnvelopeRow({ kind, id, body, updatedAt, deviceId }: Envelo
   return { kind, id, body: JSON.parse(body ?? 'null'), updatedAt, deviceId };
 }
 
-/** Reads one JSON array a kind: crossing the native bridge once a row is several times slower. */
+/** Reads a page as one string: crossing the native bridge once a row is several times slower. */
+async function readLiveBodies(
+  connection: SqlConnection,
+  kind: string,
+  afterId = '',
+): Promise<{ id: string }[]> {
+  const [page] = await connection.getAllAsync<{ bodies: string | null; lastId: string }>(
+    `SELECT group_concat(body) AS bodies, max(id) AS lastId FROM (
+       SELECT id, body FROM records WHERE kind = ? AND id > ? AND body IS NOT NULL
+       ORDER BY id LIMIT ?)`,
+    [kind, afterId, STARTUP_PAGE_SIZE],
+  );
+  const bodies = JSON.parse(`[${page?.bodies ?? ''}]`) as { id: string }[];
+  if (bodies.length < STARTUP_PAGE_SIZE) return bodies;
+  return bodies.concat(await readLiveBodies(connection, kind, page?.lastId));
+}
+
 export async function readLiveRecords(connection: SqlConnection): Promise<Records> {
-  const rows = await connection.getAllAsync<{ kind: string; bodies: string }>(
-    `SELECT kind, '[' || group_concat(body) || ']' AS bodies
-     FROM records WHERE body IS NOT NULL GROUP BY kind`,
-    [],
-  );
-  const changes = rows.flatMap(({ kind, bodies }) =>
-    (JSON.parse(bodies) as { id: string }[]).map((body) => ({
-      kind,
-      id: body.id,
-      body,
-      previousBody: null,
-    })),
-  );
-  return applyRecordChanges(EMPTY_RECORDS, changes);
+  let records = EMPTY_RECORDS;
+  for (const kind of Object.keys(RECORD_SCHEMAS)) {
+    const bodies = await readLiveBodies(connection, kind);
+    records = applyRecordChanges(
+      records,
+      bodies.map((body) => ({ kind, id: body.id, body, previousBody: null })),
+    );
+  }
+  return records;
 }
 
 /** Returns the stored envelopes for `keys`, tombstones included, by `getRecordKey`. */

@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { getLaunchOptions } from './test/browser/support/chromium';
 
 const PORT = Number(process.env.PREVIEW_PORT ?? 8123);
@@ -6,7 +7,7 @@ const PORT = Number(process.env.PREVIEW_PORT ?? 8123);
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
-  workers: '100%',
+  workers: availableParallelism(),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -86,16 +86,22 @@ test('a day that ends at 06:00 keeps a night shift together', async ({ app }) =>
   await expect(app.getFigure('0 of 2 cans')).toBeVisible();
 });
 
-test('flying west across midnight counts the day once', async ({ app, page }) => {
-  await app.openScenario('plan=cold&days=10&cans=0', '2027-01-12T00:30:00-05:00');
-  await expect(app.getButton('Streak 10')).toBeVisible();
-  // The time zone of a browser context is fixed, so this replaces what the preview's clock reads.
-  await page.evaluate(() => (Date.prototype.getTimezoneOffset = () => 8 * 60));
-  await app.advanceClockTo('2027-01-11T21:32:00-08:00');
-  await expect(app.getButton('Streak 9')).toBeVisible();
-  await app.advanceClockTo('2027-01-12T00:01:00-08:00');
+test.describe('on a trip', () => {
+  // A time zone that is set on the context cannot be changed later.
+  test.use({ timezoneId: '' });
 
-  await expect(app.getButton('Streak 10')).toBeVisible();
+  test('flying west across midnight counts the day once', async ({ app, page, context }) => {
+    const devtools = await context.newCDPSession(page);
+    await devtools.send('Emulation.setTimezoneOverride', { timezoneId: 'America/New_York' });
+    await app.openScenario('plan=cold&days=10&cans=0', '2027-01-12T00:30:00-05:00');
+    await expect(app.getButton('Streak 10')).toBeVisible();
+    await devtools.send('Emulation.setTimezoneOverride', { timezoneId: 'America/Los_Angeles' });
+    await app.advanceClockTo('2027-01-11T21:32:00-08:00');
+    await expect(app.getButton('Streak 9')).toBeVisible();
+    await app.advanceClockTo('2027-01-12T00:01:00-08:00');
+
+    await expect(app.getButton('Streak 10')).toBeVisible();
+  });
 });
 
 test.describe('in Berlin', () => {

@@ -18,7 +18,7 @@ const WINDOWS = [
 ] as const;
 
 function describeElapsed(hours: number, { formatCount }: Formatter): string {
-  if (hours < 1) return 'Under an hour';
+  if (hours < 1) return 'Under 1 h';
   if (hours < MAX_HOURS_SHOWN) return formatCount(Math.floor(hours), 'hour');
   return formatCount(Math.floor(hours / 24), 'day');
 }

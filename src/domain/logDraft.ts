@@ -1,6 +1,7 @@
 import type { Day } from './days';
 import type { LoggedDrink } from './drinks';
-import { createLog, createLogTime, validateLoggedAt, type CanLog } from './logs';
+import { createLog, createQuitLogTime, validateLoggedAt, type CanLog } from './logs';
+import type { Profile } from './profile';
 import type { Result } from './result';
 import { resolveInstant, type Instant, type TimeOfDay, type TimeZone } from './time';
 
@@ -19,14 +20,14 @@ export function resolveLogDraft(
   draft: LogDraft,
   now: Instant,
   zone: TimeZone,
-  dayEndHour: number,
+  profile: Profile,
 ): Result<CanLog> {
   const { id, drink, count, pickedTime, original } = draft;
-  let time = original ?? createLogTime(now, zone, dayEndHour);
+  let time = original ?? createQuitLogTime(now, zone, profile);
   if (pickedTime) {
     const loggedAt = validateLoggedAt(resolveInstant(pickedTime.date, pickedTime.time, zone), now);
     if (!loggedAt.ok) return loggedAt;
-    time = createLogTime(loggedAt.value, zone, dayEndHour);
+    time = createQuitLogTime(loggedAt.value, zone, profile);
   }
   // Spreading `original` keeps any fields that a newer version of the app added.
   return { ok: true, value: { ...original, ...createLog(id, drink, count, time) } };

@@ -1,6 +1,6 @@
 import type { DayRecord } from './dayRecords';
 import { createPutEdit } from './envelope';
-import { clampToStartDate, type CanLog } from './logs';
+import type { CanLog } from './logs';
 import type { Outlook } from './outlook';
 import { findDayRecord } from './progress';
 import { computeQuit, type Quit } from './quit';
@@ -14,9 +14,8 @@ export interface LogPreview {
   breaksDay: boolean;
 }
 
-/** What saving `draftLog` would do, computed by the same rules that will then apply to it. */
-export function previewLog(quit: Quit, draftLog: CanLog, original: CanLog | null): LogPreview {
-  const log = clampToStartDate(draftLog, quit.profile);
+/** What saving `log` would do, computed by the same rules that will then apply to it. */
+export function previewLog(quit: Quit, log: CanLog, original: CanLog | null): LogPreview {
   // Falling back to `log` keeps it from counting twice in the render that follows its save.
   const change = { ...createPutEdit('log', log), previousBody: original ?? log };
   const records = applyRecordChanges(quit.records, [change]);

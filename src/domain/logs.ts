@@ -43,8 +43,9 @@ export function createLogTime(loggedAt: Instant, zone: TimeZone, dayEndHour: num
 }
 
 /** Keeps a time after onboarding on Day 1 when a later day end or travel west would precede it. */
-export function clampToStartDate<Time extends LogTime>(time: Time, profile: Profile): Time {
-  if (time.loggedAt < profile.createdAt) return time;
+export function createQuitLogTime(loggedAt: Instant, zone: TimeZone, profile: Profile): LogTime {
+  const time = createLogTime(loggedAt, zone, profile.dayEndHour);
+  if (loggedAt < profile.createdAt) return time;
   return { ...time, day: getLaterDay(time.day, profile.startDate) };
 }
 

@@ -1,7 +1,8 @@
+import { compareByCreation } from './creationOrder';
 import { findDangerHour, type DangerHour } from './dangerHour';
 import type { DayRules } from './dayRecords';
 import type { HealthFlag } from './doseNotices';
-import { clampToStartDate, createLogTime } from './logs';
+import { createQuitLogTime } from './logs';
 import { computeOutlook, type Outlook } from './outlook';
 import type { Profile } from './profile';
 import { computeProgress, type Progress } from './progress';
@@ -34,7 +35,7 @@ export function listQuitProfiles(records: Records): Profile[] {
   const plannedIds = new Set([...records.plan.values()].map((plan) => plan.profileId));
   return [...records.profile.values()]
     .filter((profile) => plannedIds.has(profile.id))
-    .sort((first, second) => first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1));
+    .sort(compareByCreation);
 }
 
 function computeDayRules(records: Records, previous: Quit | null): DayRules | null {
@@ -59,7 +60,7 @@ export function computeQuit(input: QuitInput, previous: Quit | null = null): Qui
 
   const { logsByDay, craving: cravings } = records;
   const { profile } = rules;
-  const today = clampToStartDate(createLogTime(now, zone, profile.dayEndHour), profile).day;
+  const today = createQuitLogTime(now, zone, profile).day;
   const progress = computeProgress(logsByDay, rules, today, previous?.progress);
   const hasSameHistory =
     previous?.progress.closedDays === progress.closedDays && previous.records.craving === cravings;

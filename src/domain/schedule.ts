@@ -1,4 +1,5 @@
 import { daysInWeek } from 'date-fns/constants';
+import { compareByCreation } from './creationOrder';
 import { countDaysBetween, type Day } from './days';
 import { computeSteps, FLOOR_CANS, getHoldId, type Plan, type TaperStep } from './plans';
 import type { Records } from './records';
@@ -35,7 +36,7 @@ function schedulePlan(plan: Plan, holds: Records['hold']): ScheduledPlan {
 export function computeSchedule(records: Records, profileId: string): Schedule | null {
   const plans = [...records.plan.values()]
     .filter((plan) => plan.profileId === profileId)
-    .sort((first, second) => first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1));
+    .sort(compareByCreation);
   const entries = plans
     .filter((plan, index) => {
       const nextPlan = plans[index + 1];

@@ -6,6 +6,7 @@ import {
   type CoachReply,
   type UserInput,
 } from '../domain/coachMessages';
+import type { ModelProblem } from '../domain/modelProblem';
 import { computeQuit } from '../domain/quit';
 import type { Instant } from '../domain/time';
 import { appendMessages, deleteChat, readChat } from '../storage/messagesTable';
@@ -118,11 +119,15 @@ async function answerMessage(runtime: Runtime, input: UserInput): Promise<void> 
   }
 }
 
+/** Returns null when the model can answer. Never rejects. */
+export function findModelProblem({ services }: Runtime): Promise<ModelProblem | null> {
+  return checkModelAvailability(services.coachModel, services.clock);
+}
+
 /** Reads the history once, and checks on every call whether the model is available. */
 export async function loadChat(runtime: Runtime): Promise<void> {
-  const { coachModel, clock } = runtime.services;
   await loadMessages(runtime);
-  runtime.chatState.setState({ modelProblem: await checkModelAvailability(coachModel, clock) });
+  runtime.chatState.setState({ modelProblem: await findModelProblem(runtime) });
 }
 
 /** Rejects, and leaves the chat as it was, when an exchange without safety text cannot be saved. */

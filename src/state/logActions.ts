@@ -1,6 +1,6 @@
 import { createDeleteEdit, createPutEdit } from '../domain/envelope';
 import { resolveLogDraft, type LogDraft } from '../domain/logDraft';
-import { clampToStartDate, createLog, createLogTime, type CanLog } from '../domain/logs';
+import { createLog, createQuitLogTime, type CanLog } from '../domain/logs';
 import type { Result } from '../domain/result';
 import { commitChanges } from './commit';
 import { refreshState, requireQuit, type Runtime } from './runtime';
@@ -18,17 +18,15 @@ export async function saveLogDraft(runtime: Runtime, draft: LogDraft): Promise<R
   // The form validates against `state.now`, so refreshing it also shows the user any refusal.
   refreshState(runtime);
   const { profile, now, zone } = requireQuit(runtime.state.getState());
-  const result = resolveLogDraft(draft, now, zone, profile.dayEndHour);
-  if (!result.ok) return result;
-  const log = clampToStartDate(result.value, profile);
-  await saveLog(runtime, log);
-  return { ok: true, value: log };
+  const result = resolveLogDraft(draft, now, zone, profile);
+  if (result.ok) await saveLog(runtime, result.value);
+  return result;
 }
 
 export async function logUsualDrink(runtime: Runtime, count: number): Promise<CanLog> {
   const { clock } = runtime.services;
   const { profile } = requireQuit(runtime.state.getState());
-  const time = clampToStartDate(createLogTime(clock.getNow(), clock, profile.dayEndHour), profile);
+  const time = createQuitLogTime(clock.getNow(), clock, profile);
   const log = createLog(runtime.services.createId(), profile.usualDrink, count, time);
   await saveLog(runtime, log);
   return log;

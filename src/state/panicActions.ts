@@ -1,7 +1,7 @@
 import { COUNTER_MOVES } from '../content/counterMoves';
 import type { CravingEvent, Trigger } from '../domain/cravings';
 import { createPutEdit } from '../domain/envelope';
-import { clampToStartDate, createLogTime } from '../domain/logs';
+import { createQuitLogTime } from '../domain/logs';
 import {
   chooseNextMove,
   countCravingsByMove,
@@ -67,8 +67,7 @@ export function discardPanic(runtime: Runtime): Promise<void> {
 
 export function answerPanic(runtime: Runtime, session: PanicSession, held: boolean): Promise<void> {
   const { profile, zone } = requireQuit(runtime.state.getState());
-  const time = createLogTime(session.startedAt, zone, profile.dayEndHour);
-  const { day, utcOffsetMinutes } = clampToStartDate(time, profile);
+  const { day, utcOffsetMinutes } = createQuitLogTime(session.startedAt, zone, profile);
   const craving: CravingEvent = {
     id: session.id,
     startedAt: session.startedAt,

@@ -47,7 +47,7 @@ export function LogScreen({ navigation, route }: RootScreenProps<'Log'>): ReactN
     navigation.goBack();
   });
 
-  const resolved = resolveLogDraft(draft, quit.now, quit.zone, quit.profile.dayEndHour);
+  const resolved = resolveLogDraft(draft, quit.now, quit.zone, quit.profile);
   const timeError = resolved.ok ? null : resolved.message;
   const preview = resolved.ok ? previewLog(quit, resolved.value, original) : null;
   const isAboutToDrink = !original && !draft.pickedTime && !cravingId;

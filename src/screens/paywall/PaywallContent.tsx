@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LESSONS } from '../../content/lessons/lessons';
 import type { Offer } from '../../services/subscription';
+import { findModelProblem } from '../../state/chatActions';
 import { Button } from '../../ui/Button';
 import { Figure } from '../../ui/Figure';
 import { Icon } from '../../ui/Icon';
@@ -60,14 +61,11 @@ function OfferTerms({ offer }: { offer: Offer }): ReactNode {
 }
 
 function ModelNotice(): ReactNode {
-  const { coachModel } = useRuntime().services;
+  const runtime = useRuntime();
   const [isModelMissing, setIsModelMissing] = useState(false);
   useEffect(() => {
-    coachModel.getAvailability().then(
-      (availability) => setIsModelMissing(availability !== 'available'),
-      () => setIsModelMissing(true),
-    );
-  }, [coachModel]);
+    void findModelProblem(runtime).then((problem) => setIsModelMissing(problem !== null));
+  }, [runtime]);
   return (
     isModelMissing && (
       <Text variant="caption" color="muted">
